@@ -8,6 +8,7 @@ export * from "./directory/directory";
 export * from "./directory/directory-payload";
 export * from "./directory/search";
 export * from "./directory/standings";
+export * from "./estimates/rating-points";
 export * from "./history/head-to-head";
 export * from "./history/history";
 export * from "./history/match-record";
