@@ -1,0 +1,119 @@
+import {
+  isStateCode,
+  type CalendarDay,
+  type SetCounts,
+  type SetPoints,
+  type StateCode,
+} from "@set-a-set/domain";
+import { load, type CheerioAPI } from "cheerio/slim";
+import { UnexpectedReplyError } from "../site-error";
+import { findTexts, getGridRows, requireText } from "./markup";
+import { parseInteger, parseSiteDate } from "./values";
+
+export interface ProfileEventRow {
+  date: CalendarDay;
+  eventName: string;
+  ratingBefore: number;
+  ratingChange: number;
+  ratingAfter: number;
+}
+
+/** Side A is the profile's athlete. */
+export interface ProfileScore extends SetCounts {
+  sets: SetPoints[];
+}
+
+export interface ProfileMatchRow extends ProfileEventRow, ProfileScore {
+  opponentName: string;
+}
+
+/** The page also shows an age, which is deliberately never read. */
+export interface ProfilePage {
+  name: string;
+  state: StateCode | null;
+  /** Newest first. */
+  events: ProfileEventRow[];
+  matches: ProfileMatchRow[];
+  /** Locations of the rows that were left out, such as "match row 3". */
+  unreadableRows: string[];
+}
+
+const SCORE = /^\((\d+(?:,\d+){6})\)(\d)X(\d)\((\d+(?:,\d+){6})\)$/i;
+const FLAG_FILE = /(?<![a-z])([a-z]{2})\.jpg$/i;
+
+function parseLabelledInteger(text: string | undefined, label: string): number | null {
+  return parseInteger(text?.toLowerCase().split(label)[1]?.trim() ?? "");
+}
+
+function parseEventRow(cells: string[]): ProfileEventRow | null {
+  const date = parseSiteDate(cells[0] ?? "");
+  const ratingBefore = parseLabelledInteger(cells[2], "inicial:");
+  const ratingChange = parseLabelledInteger(cells[3], "pts::");
+  const ratingAfter = parseLabelledInteger(cells[4], "final:");
+  if (!date || ratingBefore === null || ratingChange === null || ratingAfter === null) return null;
+  return { date, eventName: cells[1] ?? "", ratingBefore, ratingChange, ratingAfter };
+}
+
+function parseScore(text: string): ProfileScore | null {
+  const [, leftPoints, leftSets, rightSets, rightPoints] =
+    SCORE.exec(text.replaceAll(" ", "")) ?? [];
+  if (!leftPoints || !rightPoints) return null;
+  const pointsB = rightPoints.split(",");
+  const sets = leftPoints
+    .split(",")
+    .map((points, index) => ({ pointsA: Number(points), pointsB: Number(pointsB[index]) }))
+    .filter((set) => set.pointsA + set.pointsB > 0);
+  return { sets, setsA: Number(leftSets), setsB: Number(rightSets) };
+}
+
+/** The athlete is not always on the left. A winner never loses points and a loser never gains any. */
+function orientScore(score: ProfileScore, ratingChange: number): ProfileScore {
+  const contradictsChange = (score.setsA - score.setsB) * ratingChange < 0;
+  if (!contradictsChange) return score;
+  const sets = score.sets.map((set) => ({ pointsA: set.pointsB, pointsB: set.pointsA }));
+  return { sets, setsA: score.setsB, setsB: score.setsA };
+}
+
+function parseMatchRow(cells: string[]): ProfileMatchRow | null {
+  const row = parseEventRow(cells);
+  const score = parseScore(cells[5] ?? "");
+  const opponentName = cells[6];
+  if (!row || !score || opponentName === undefined) return null;
+  return { ...row, ...orientScore(score, row.ratingChange), opponentName };
+}
+
+function parseGrid<Row>(
+  $: CheerioAPI,
+  gridId: string,
+  rowLabel: string,
+  parseRow: (cells: string[]) => Row | null,
+): { rows: Row[]; unreadableRows: string[] } {
+  const parsed = getGridRows($, gridId).map((row) =>
+    parseRow(findTexts(row, ".dxeBase_PlasticBlue")),
+  );
+  const rows = parsed.filter((row) => row !== null);
+  const unreadableRows = parsed.flatMap((row, index) => (row ? [] : [`${rowLabel} ${index + 1}`]));
+  if (unreadableRows.length > rows.length) {
+    throw new UnexpectedReplyError(
+      `${unreadableRows.length} of ${parsed.length} ${rowLabel}s are unreadable`,
+    );
+  }
+  return { rows, unreadableRows };
+}
+
+export function parseProfilePage(html: string): ProfilePage {
+  const $ = load(html);
+  const name = requireText($.root(), "#mainContent_lblNome");
+  if (name === "") throw new UnexpectedReplyError("profile has an empty name");
+  const flagUrl = $("#mainContent_imgBandeiraUF").attr("src") ?? "";
+  const state = FLAG_FILE.exec(flagUrl)?.[1]?.toUpperCase() ?? "";
+  const events = parseGrid($, "mainContent_grideventos", "event row", parseEventRow);
+  const matches = parseGrid($, "mainContent_ASPxGridView1", "match row", parseMatchRow);
+  return {
+    name,
+    state: isStateCode(state) ? state : null,
+    events: events.rows,
+    matches: matches.rows,
+    unreadableRows: [...events.unreadableRows, ...matches.unreadableRows],
+  };
+}

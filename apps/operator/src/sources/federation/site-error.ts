@@ -1,0 +1,21 @@
+/** A fault of the site that concerns one list, event or profile. Messages name no host or path. */
+export class SiteError extends Error {}
+
+/** The site did not answer, or answered that it is overloaded. */
+export class SiteUnavailableError extends SiteError {}
+
+/** The site answered with an error, unknown markup, or data other than what was requested. */
+export class UnexpectedReplyError extends SiteError {}
+
+/** Runs `operation` and prefixes the message of its `SiteError` with `location`. */
+export async function withErrorLocation<T>(
+  location: string,
+  operation: () => Promise<T>,
+): Promise<T> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (!(error instanceof SiteError)) throw error;
+    throw new SiteError(`${location}: ${error.message}`, { cause: error });
+  }
+}
