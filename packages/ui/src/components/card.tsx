@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { styled, YStack, type YStackProps } from "tamagui";
+
+export const Card = styled(YStack, {
+  padding: "$4",
+  gap: "$3",
+  backgroundColor: "$surface",
+  borderColor: "$borderColor",
+  borderWidth: 1,
+  borderRadius: "$3",
+});
+
+/** A blue table top with its white edge line. Its text uses `$onTable` and `$onTableMuted`. */
+export function TableCard(props: YStackProps): ReactNode {
+  return (
+    <YStack backgroundColor="$table" borderRadius="$3" padding={6}>
+      <YStack
+        borderColor="$tableLine"
+        borderWidth={1.5}
+        borderRadius={7}
+        padding="$3"
+        gap="$3"
+        {...props}
+      />
+    </YStack>
+  );
+}

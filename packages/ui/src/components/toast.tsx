@@ -1,0 +1,35 @@
+import { Toast, toast } from "@tamagui/toast/v2";
+import type { ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
+import { Text } from "./text";
+
+export function showToast(message: string): void {
+  // Using the message as the id keeps a repeated toast from stacking.
+  toast(message, { id: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Renders the toasts of `showToast`. `label` is the accessible name of their region. */
+export function ToastHost({ label }: { label: string }): ReactNode {
+  return (
+    <Toast position="top-center" duration={5000} visibleToasts={1}>
+      <Toast.Viewport label={label} offset={{ top: 64, left: 16, right: 16 }}>
+        <Toast.List
+          renderItem={({ toast: item, index }) => (
+            <Toast.Item
+              toast={item}
+              index={index}
+              backgroundColor="$color"
+              borderWidth={0}
+              borderRadius="$3"
+            >
+              <Text strong color="$background">
+                {typeof item.title === "function" ? item.title() : item.title}
+              </Text>
+            </Toast.Item>
+          )}
+        />
+      </Toast.Viewport>
+    </Toast>
+  );
+}

@@ -1,0 +1,7 @@
+import { useThemeName } from "tamagui";
+import { COLORS, type ColorName } from "./colors";
+
+/** Returns the theme's raw colours, for components that cannot take a Tamagui token. */
+export function useColors(): Record<ColorName, string> {
+  return COLORS[useThemeName()];
+}
