@@ -1,0 +1,11 @@
+import { useDebounce } from "use-debounce";
+
+const DEBOUNCE_MS = 250;
+const MIN_QUERY_LENGTH = 2;
+
+/** Returns the debounced query for `text`, or "" while `text` is too short to search. */
+export function useSearchText(text: string): string {
+  const query = text.trim().length >= MIN_QUERY_LENGTH ? text.trim() : "";
+  const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
+  return query === "" ? "" : debouncedQuery;
+}

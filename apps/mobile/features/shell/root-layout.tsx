@@ -1,0 +1,45 @@
+import { ToastHost } from "@set-a-set/ui";
+import { Stack } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { DataProvider } from "@/lib/data-provider";
+import { LanguageProvider } from "@/lib/language/language-provider";
+import { usePrefs } from "@/lib/records";
+import { ThemeProvider } from "@/lib/theme/theme-provider";
+import { useFontsReady } from "@/lib/theme/use-fonts-ready";
+import { ScreenCrash } from "./crash-screen";
+import { renderScreenLayout } from "./screen-layout";
+
+function RootStack(): ReactNode {
+  const { t } = useTranslation();
+  useEffect(() => hideSplashScreen(), []);
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+        unstable_screenErrorBoundary={ScreenCrash}
+      />
+      <ToastHost label={t("status.notifications")} />
+    </>
+  );
+}
+
+function PreferenceProviders({ children }: { children: ReactNode }): ReactNode {
+  const { language, theme } = usePrefs();
+  return (
+    <LanguageProvider language={language}>
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+    </LanguageProvider>
+  );
+}
+
+export function RootLayout({ fetch }: { fetch?: typeof globalThis.fetch }): ReactNode {
+  const areFontsReady = useFontsReady();
+  return (
+    <DataProvider fetch={fetch}>
+      <PreferenceProviders>{areFontsReady && <RootStack />}</PreferenceProviders>
+    </DataProvider>
+  );
+}
