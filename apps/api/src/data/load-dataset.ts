@@ -1,0 +1,121 @@
+import { setImmediate } from "node:timers/promises";
+import type { Database } from "@set-a-set/database";
+import {
+  buildDirectory,
+  encodeDirectory,
+  type AbsoluteRankingEntry,
+  type Club,
+  type Competition,
+  type DirectoryPayload,
+  type DirectoryRecord,
+} from "@set-a-set/domain";
+import {
+  encodeBody,
+  HIGH_COMPRESSION,
+  type EncodedBody,
+  type Encoding,
+} from "../http/encoded-body";
+import { createResponseCache } from "../http/response-cache";
+import type { Dataset } from "./dataset";
+
+// Keeps each statement far below the query timeout at any table size.
+const ATHLETE_BATCH_SIZE = 5000;
+
+async function loadAthletes(database: Database): Promise<DirectoryRecord[]> {
+  const athletes: DirectoryRecord[] = [];
+  for (;;) {
+    const rows = await database
+      .selectFrom("athletes")
+      .selectAll()
+      .where("id", ">", Number(athletes.at(-1)?.id ?? 0))
+      .where("id", "not in", database.selectFrom("hidden_athletes").select("athlete_id"))
+      .orderBy("id")
+      .limit(ATHLETE_BATCH_SIZE)
+      .execute();
+    for (const row of rows) {
+      athletes.push({
+        id: String(row.id),
+        name: row.name,
+        gender: row.gender,
+        clubId: row.club_id,
+        state: row.state,
+        category: row.category,
+        rating: row.rating,
+        active: row.active,
+        updatedAt: row.updated_at.toISOString(),
+        weeklyChange: row.weekly_change,
+        form: row.form,
+        lastPlayedOn: row.last_played_on,
+      });
+    }
+    if (rows.length < ATHLETE_BATCH_SIZE) return athletes;
+  }
+}
+
+function loadClubs(database: Database): Promise<Club[]> {
+  return database
+    .selectFrom("clubs")
+    .select(["id", "name", "city", "state"])
+    .orderBy("id")
+    .execute();
+}
+
+async function loadAbsoluteRankings(database: Database): Promise<AbsoluteRankingEntry[]> {
+  const rows = await database
+    .selectFrom("absolute_rankings")
+    .select(["athlete_id", "gender", "division", "position", "points"])
+    .where("athlete_id", "not in", database.selectFrom("hidden_athletes").select("athlete_id"))
+    .orderBy("athlete_id")
+    .orderBy("gender")
+    .orderBy("division")
+    .execute();
+  return rows.map(({ athlete_id, ...entry }) => ({ athleteId: String(athlete_id), ...entry }));
+}
+
+function loadCompetitions(database: Database): Promise<Competition[]> {
+  return database
+    .selectFrom("competitions")
+    .select(["id", "name", "start_date as startDate", "end_date as endDate", "season", "level"])
+    .orderBy("id")
+    .execute();
+}
+
+function createDirectoryEncoder(payload: DirectoryPayload): Dataset["getDirectoryBody"] {
+  const json = Buffer.from(JSON.stringify(payload));
+  const bodies: Partial<Record<Encoding, Promise<EncodedBody>>> = {};
+  return (encoding) => (bodies[encoding] ??= encodeBody(json, encoding, HIGH_COMPRESSION));
+}
+
+/** Loads the current data version from one database snapshot. */
+export async function loadDataset(database: Database): Promise<Dataset> {
+  const { competitions, hiddenAthletes, ...source } = await database
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .setAccessMode("read only")
+    .execute(async (transaction) => {
+      const { version } = await transaction
+        .selectFrom("data_version")
+        .select("version")
+        .executeTakeFirstOrThrow();
+      return {
+        dataVersion: version,
+        athletes: await loadAthletes(transaction),
+        clubs: await loadClubs(transaction),
+        absoluteRankings: await loadAbsoluteRankings(transaction),
+        competitions: await loadCompetitions(transaction),
+        hiddenAthletes: await transaction
+          .selectFrom("hidden_athletes")
+          .select("athlete_id")
+          .execute(),
+      };
+    });
+  const payload = encodeDirectory(source);
+  return {
+    database,
+    directory: await buildDirectory(payload, setImmediate),
+    hiddenAthleteIds: new Set(hiddenAthletes.map((row) => row.athlete_id)),
+    competitionsById: new Map(competitions.map((competition) => [competition.id, competition])),
+    responseCache: createResponseCache(),
+    getDirectoryBody: createDirectoryEncoder(payload),
+  };
+}

@@ -1,0 +1,14 @@
+import { LRUCache } from "lru-cache";
+import type { EncodedBody } from "./encoded-body";
+
+export type ResponseCache = LRUCache<string, EncodedBody>;
+
+const MAX_CACHE_BYTES = 24 * 1024 * 1024;
+const ENTRY_OVERHEAD_BYTES = 512;
+
+export function createResponseCache(): ResponseCache {
+  return new LRUCache({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: (body, key) => body.bytes.length + key.length + ENTRY_OVERHEAD_BYTES,
+  });
+}

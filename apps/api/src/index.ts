@@ -1,0 +1,3 @@
+// The app type-checks through this file. The running server is exported as `@set-a-set/api/server`.
+export type { ApiRoutes } from "./api-routes";
+export type { ErrorBody } from "./http/api-error";
