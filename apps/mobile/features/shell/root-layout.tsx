@@ -9,11 +9,15 @@ import { usePrefs } from "@/lib/records";
 import { ThemeProvider } from "@/lib/theme/theme-provider";
 import { useFontsReady } from "@/lib/theme/use-fonts-ready";
 import { ScreenCrash } from "./crash-screen";
+import { registerServiceWorker } from "./register-service-worker";
 import { renderScreenLayout } from "./screen-layout";
 
 function RootStack(): ReactNode {
   const { t } = useTranslation();
-  useEffect(() => hideSplashScreen(), []);
+  useEffect(() => {
+    hideSplashScreen();
+    registerServiceWorker();
+  }, []);
   return (
     <>
       <Stack
