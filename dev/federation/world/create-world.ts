@@ -1,0 +1,35 @@
+import { countDaysBetween, getWeekStart, type CalendarDay } from "@set-a-set/domain";
+import { publishEvent } from "./publish-event";
+import { calculateRankings } from "./rankings";
+import { simulateWeeks } from "./simulate";
+import type { World } from "./types";
+
+export interface WorldOptions {
+  date: CalendarDay;
+  seed?: number;
+  /** The approximate number of listed athletes. */
+  size?: number;
+  /** The history starts on this year's first Monday. */
+  firstSeason?: number;
+}
+
+/** Returns the made-up federation as it stands on `date`. A later date extends the same history. */
+export function createWorld({
+  date,
+  seed = 1,
+  size = 2000,
+  firstSeason = 2024,
+}: WorldOptions): World {
+  const firstWeek = getWeekStart(`${firstSeason}-01-07`);
+  if (date < firstWeek)
+    throw new RangeError(`date must be ${firstWeek} or later, received ${date}`);
+  const weekCount = Math.floor(countDaysBetween(firstWeek, date) / 7) + 1;
+  const { population, events } = simulateWeeks(seed, { firstWeek, weekCount, size });
+  return {
+    date,
+    clubs: population.clubs,
+    athletes: population.players.map((player) => player.athlete),
+    events: events.map((event) => publishEvent(event, date)),
+    rankings: calculateRankings(events, weekCount),
+  };
+}
