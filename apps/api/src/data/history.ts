@@ -25,8 +25,6 @@ export async function loadHistory(dataset: Dataset, athlete: AthleteRow): Promis
     loadMatches(dataset, { athleteId: athlete.id }),
     loadSnapshots(dataset, athlete),
   ]);
-  const absoluteRankings = dataset.directory.absoluteRankings.filter(
-    (entry) => entry.athleteId === athlete.id,
-  );
+  const absoluteRankings = dataset.directory.absoluteRankingsByAthleteId.get(athlete.id) ?? [];
   return { athlete, absoluteRankings, matches, snapshots };
 }

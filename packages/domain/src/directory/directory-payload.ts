@@ -5,6 +5,12 @@ import type { Club } from "../athletes/club";
 import type { StateCode } from "../athletes/states";
 import type { CalendarDay } from "../calendar/calendar-day";
 import { compareText, foldText } from "../text/fold";
+import {
+  encodeDictionaryColumn,
+  readCell,
+  readDictionaryCell,
+  type DictionaryColumn,
+} from "./columns";
 
 /** The stored fields of an athlete; `buildDirectory` derives the rest of the row. */
 export type DirectoryRecord = Omit<AthleteRow, "federationId" | "nationalRank" | "club">;
@@ -16,134 +22,119 @@ export interface DirectorySource {
   absoluteRankings: AbsoluteRankingEntry[];
 }
 
-type AthleteTuple = [
-  id: number,
-  name: string,
-  gender: Gender,
-  clubIndex: number,
-  state: StateCode | null,
-  category: Category,
-  rating: number,
-  active: 0 | 1,
-  updatedAtIndex: number,
-  weeklyChange: number | null,
-  form: string,
-  lastPlayedOn: CalendarDay | null,
-];
+interface AthleteColumns {
+  id: number[];
+  name: string[];
+  gender: Gender[];
+  clubId: DictionaryColumn<string | null>;
+  state: (StateCode | null)[];
+  category: Category[];
+  rating: number[];
+  active: boolean[];
+  updatedAt: DictionaryColumn<string>;
+  weeklyChange: (number | null)[];
+  form: string[];
+  lastPlayedOn: DictionaryColumn<CalendarDay | null>;
+}
 
-type AbsoluteRankingTuple = [
-  athleteId: number,
-  gender: Gender,
-  division: AbsoluteDivision,
-  position: number,
-  points: number,
-];
+interface AbsoluteRankingColumns {
+  athleteId: number[];
+  gender: Gender[];
+  division: AbsoluteDivision[];
+  position: number[];
+  points: number[];
+}
 
-/** The directory as it is sent to, and saved on, the phone. */
+/** The directory as it is sent to, and saved on, the phone. Columns compress better than rows. */
 export interface DirectoryPayload {
   dataVersion: string;
   clubs: Club[];
-  updatedAtValues: string[];
   /** Ordered by rating, name and id, so that the phone never sorts. */
-  athletes: AthleteTuple[];
+  athletes: AthleteColumns;
   /** Ordered by position. */
-  absoluteRankings: AbsoluteRankingTuple[];
+  absoluteRankings: AbsoluteRankingColumns;
 }
-
-const NO_INDEX = -1;
 
 function sortRecords(records: readonly DirectoryRecord[]): DirectoryRecord[] {
   return records
-    .map((record) => ({ record, foldedName: foldText(record.name) }))
+    .map((record) => ({ record, rating: record.rating, foldedName: foldText(record.name) }))
     .sort(
       (left, right) =>
-        right.record.rating - left.record.rating ||
+        right.rating - left.rating ||
         compareText(left.foldedName, right.foldedName) ||
         Number(left.record.id) - Number(right.record.id),
     )
     .map(({ record }) => record);
 }
 
-function createIndexLookup(values: readonly string[]): (value: string | null) => number {
-  const indexes = new Map<string | null, number>(values.map((value, index) => [value, index]));
-  return (value) => indexes.get(value) ?? NO_INDEX;
-}
-
 export function encodeDirectory(source: DirectorySource): DirectoryPayload {
-  const updatedAtValues = [...new Set(source.athletes.map((record) => record.updatedAt))].sort();
-  const getUpdatedAtIndex = createIndexLookup(updatedAtValues);
-  const getClubIndex = createIndexLookup(source.clubs.map((club) => club.id));
+  const records = sortRecords(source.athletes);
+  const entries = [...source.absoluteRankings].sort(
+    (left, right) => left.position - right.position,
+  );
   return {
     dataVersion: source.dataVersion,
     clubs: source.clubs,
-    updatedAtValues,
-    athletes: sortRecords(source.athletes).map((record) => [
-      Number(record.id),
-      record.name,
-      record.gender,
-      getClubIndex(record.clubId),
-      record.state,
-      record.category,
-      record.rating,
-      record.active ? 1 : 0,
-      getUpdatedAtIndex(record.updatedAt),
-      record.weeklyChange,
-      record.form,
-      record.lastPlayedOn,
-    ]),
-    absoluteRankings: [...source.absoluteRankings]
-      .sort((left, right) => left.position - right.position)
-      .map((entry) => [
-        Number(entry.athleteId),
-        entry.gender,
-        entry.division,
-        entry.position,
-        entry.points,
-      ]),
+    athletes: {
+      id: records.map((record) => Number(record.id)),
+      name: records.map((record) => record.name),
+      gender: records.map((record) => record.gender),
+      clubId: encodeDictionaryColumn(records.map((record) => record.clubId)),
+      state: records.map((record) => record.state),
+      category: records.map((record) => record.category),
+      rating: records.map((record) => record.rating),
+      active: records.map((record) => record.active),
+      updatedAt: encodeDictionaryColumn(records.map((record) => record.updatedAt)),
+      weeklyChange: records.map((record) => record.weeklyChange),
+      form: records.map((record) => record.form),
+      lastPlayedOn: encodeDictionaryColumn(records.map((record) => record.lastPlayedOn)),
+    },
+    absoluteRankings: {
+      athleteId: entries.map((entry) => Number(entry.athleteId)),
+      gender: entries.map((entry) => entry.gender),
+      division: entries.map((entry) => entry.division),
+      position: entries.map((entry) => entry.position),
+      points: entries.map((entry) => entry.points),
+    },
   };
 }
 
-/** Decodes one element of `payload.athletes`. `nationalRank` is left null for the caller to set. */
-export function decodeAthlete(tuple: AthleteTuple, payload: DirectoryPayload): AthleteRow {
-  const [
-    federationNumber,
-    name,
-    gender,
-    clubIndex,
-    state,
-    category,
-    rating,
-    active,
-    updatedAtIndex,
-    weeklyChange,
-    form,
-    lastPlayedOn,
-  ] = tuple;
-  const id = String(federationNumber);
-  const club = payload.clubs[clubIndex] ?? null;
-  const updatedAt = payload.updatedAtValues[updatedAtIndex];
-  if (updatedAt === undefined)
-    throw new RangeError(`updatedAtIndex ${updatedAtIndex} is out of range`);
+/** Decodes the athlete at `index`. `nationalRank` is left null for the caller to set. */
+export function decodeAthlete(
+  columns: AthleteColumns,
+  index: number,
+  clubsById: ReadonlyMap<string, Club>,
+): AthleteRow {
+  const id = String(readCell(columns.id, index));
+  const clubId = readDictionaryCell(columns.clubId, index);
   return {
     id,
     federationId: id,
-    name,
-    gender,
-    clubId: club?.id ?? null,
-    state,
-    category,
-    rating,
+    name: readCell(columns.name, index),
+    gender: readCell(columns.gender, index),
+    clubId,
+    state: readCell(columns.state, index),
+    category: readCell(columns.category, index),
+    rating: readCell(columns.rating, index),
     nationalRank: null,
-    active: active === 1,
-    updatedAt,
-    club,
-    weeklyChange,
-    form,
-    lastPlayedOn,
+    active: readCell(columns.active, index),
+    updatedAt: readDictionaryCell(columns.updatedAt, index),
+    club: clubId === null ? null : (clubsById.get(clubId) ?? null),
+    weeklyChange: readCell(columns.weeklyChange, index),
+    form: readCell(columns.form, index),
+    lastPlayedOn: readDictionaryCell(columns.lastPlayedOn, index),
   };
 }
 
-export function decodeAbsoluteRanking(tuple: AbsoluteRankingTuple): AbsoluteRankingEntry {
-  const [athleteId, gender, division, position, points] = tuple;
-  return { athleteId: String(athleteId), gender, division, position, points };
+export function decodeAbsoluteRanking(
+  columns: AbsoluteRankingColumns,
+  index: number,
+): AbsoluteRankingEntry {
+  return {
+    athleteId: String(readCell(columns.athleteId, index)),
+    gender: readCell(columns.gender, index),
+    division: readCell(columns.division, index),
+    position: readCell(columns.position, index),
+    points: readCell(columns.points, index),
+  };
 }

@@ -4,9 +4,10 @@ import type { Gender } from "../athletes/categories";
 import type { Club } from "../athletes/club";
 import { decodeAbsoluteRanking, decodeAthlete, type DirectoryPayload } from "./directory-payload";
 import { createRankCounter } from "./rank-counter";
-import { WordIndex } from "./word-index";
+import { RankedLists } from "./ranked-lists";
+import { SearchIndex } from "./search-index";
 
-/** Every visible athlete, indexed for lists and search. Immutable once built. */
+/** Every visible athlete, indexed for lists and search. Its data never changes once built. */
 export interface Directory {
   dataVersion: string;
   /** Ordered by rating, name and id. */
@@ -17,47 +18,65 @@ export interface Directory {
   clubsById: ReadonlyMap<string, Club>;
   /** Ordered by position. */
   absoluteRankings: readonly AbsoluteRankingEntry[];
-  /** Text `n` of both indexes belongs to `athletes[n]`. */
-  nameIndex: WordIndex;
-  clubNameIndex: WordIndex;
+  absoluteRankingsByAthleteId: ReadonlyMap<string, AbsoluteRankingEntry[]>;
+  rankedLists: RankedLists;
+  /** Its athlete indexes are indexes into `athletes`. */
+  searchIndex: SearchIndex;
 }
 
 const BATCH_SIZE = 1500;
+
+function groupByAthleteId(
+  entries: readonly AbsoluteRankingEntry[],
+): Map<string, AbsoluteRankingEntry[]> {
+  const groups = new Map<string, AbsoluteRankingEntry[]>();
+  for (const entry of entries) {
+    const group = groups.get(entry.athleteId);
+    if (group) group.push(entry);
+    else groups.set(entry.athleteId, [entry]);
+  }
+  return groups;
+}
 
 /** Builds the directory in batches and awaits `yieldToEventLoop` before each one. */
 export async function buildDirectory(
   payload: DirectoryPayload,
   yieldToEventLoop: () => Promise<void>,
 ): Promise<Directory> {
+  const clubsById = new Map(payload.clubs.map((club) => [club.id, club]));
   const athletes: AthleteRow[] = [];
   const athletesById = new Map<string, AthleteRow>();
   const activeAthletes: Record<Gender, AthleteRow[]> = { M: [], F: [] };
   const rankCounters = { M: createRankCounter(), F: createRankCounter() };
-  const nameIndex = new WordIndex();
-  const clubNameIndex = new WordIndex();
+  const searchIndex = new SearchIndex();
 
-  for (const tuple of payload.athletes) {
-    if (athletes.length % BATCH_SIZE === 0) await yieldToEventLoop();
-    const athlete = decodeAthlete(tuple, payload);
+  for (let index = 0; index < payload.athletes.id.length; index += 1) {
+    if (index % BATCH_SIZE === 0) await yieldToEventLoop();
+    const athlete = decodeAthlete(payload.athletes, index, clubsById);
     athletes.push(athlete);
     athletesById.set(athlete.id, athlete);
-    nameIndex.addText(athlete.name);
-    clubNameIndex.addText(athlete.club?.name ?? "");
+    searchIndex.addAthlete(athlete);
     if (athlete.active) {
       athlete.nationalRank = rankCounters[athlete.gender](athlete.rating);
       activeAthletes[athlete.gender].push(athlete);
     }
   }
 
+  await yieldToEventLoop();
+  const absoluteRankings = payload.absoluteRankings.athleteId.map((_, index) =>
+    decodeAbsoluteRanking(payload.absoluteRankings, index),
+  );
+
   return {
     dataVersion: payload.dataVersion,
     athletes,
     athletesById,
     activeAthletes,
-    clubsById: new Map(payload.clubs.map((club) => [club.id, club])),
-    absoluteRankings: payload.absoluteRankings.map(decodeAbsoluteRanking),
-    nameIndex,
-    clubNameIndex,
+    clubsById,
+    absoluteRankings,
+    absoluteRankingsByAthleteId: groupByAthleteId(absoluteRankings),
+    rankedLists: new RankedLists(activeAthletes),
+    searchIndex,
   };
 }
 

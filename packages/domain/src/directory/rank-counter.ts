@@ -13,3 +13,17 @@ export function createRankCounter(): (score: number) => number {
     return rank;
   };
 }
+
+/** Returns the rank of each of the unordered `scores`. Sorts only the distinct ones. */
+export function mapScoresToRanks(scores: readonly number[]): Map<number, number> {
+  const countsByScore = new Map<number, number>();
+  for (const score of scores) countsByScore.set(score, (countsByScore.get(score) ?? 0) + 1);
+
+  const ranksByScore = new Map<number, number>();
+  let rank = 1;
+  for (const score of [...countsByScore.keys()].sort((left, right) => right - left)) {
+    ranksByScore.set(score, rank);
+    rank += countsByScore.get(score) ?? 0;
+  }
+  return ranksByScore;
+}

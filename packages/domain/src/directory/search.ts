@@ -2,7 +2,7 @@ import type { AthleteRow } from "../athletes/athlete";
 import { parseSearchTerms } from "../text/fold";
 import { matchesFilter, type AthleteFilter } from "./athlete-filter";
 import type { Directory } from "./directory";
-import { NO_MATCH, PREFIX_MATCH, WHOLE_WORD_MATCH } from "./word-index";
+import { NO_MATCH } from "./search-index";
 
 export const MAX_SEARCH_RESULTS = 100;
 export const MAX_QUERY_LENGTH = 100;
@@ -17,61 +17,60 @@ export interface SearchResult {
   truncated: boolean;
 }
 
-interface TermMatches {
-  name: Uint8Array;
-  club: Uint8Array;
+/** Returns the total score of the athlete at `index`, or NO_MATCH unless every term matches. */
+function sumScores(termScores: readonly Uint8Array[], index: number): number {
+  let total = 0;
+  for (const scores of termScores) {
+    const score = scores[index] ?? NO_MATCH;
+    if (score === NO_MATCH) return NO_MATCH;
+    total += score;
+  }
+  return total;
 }
 
-const PREFIX_PENALTY = 1;
-// Exceeds any sum of prefix penalties, so every name match sorts before every club match.
-const CLUB_PENALTY = MAX_QUERY_LENGTH;
+function findByText(
+  directory: Directory,
+  text: string,
+  filter: AthleteFilter,
+  maxCount: number,
+): AthleteRow[] {
+  const termScores = parseSearchTerms(text).map((term) => directory.searchIndex.scoreTerm(term));
+  const [firstScores] = termScores;
+  if (!firstScores) return [];
 
-/** A federation number counts as a word of the athlete's name. */
-function matchTerm(directory: Directory, term: string): TermMatches {
-  const name = directory.nameIndex.matchTerm(term);
-  if (/^\d+$/.test(term)) {
-    directory.athletes.forEach(({ federationId }, index) => {
-      if (federationId === term) name[index] = WHOLE_WORD_MATCH;
-      else if (federationId.startsWith(term)) name[index] ||= PREFIX_MATCH;
-    });
+  // The directory is in rating order, so each score needs only its first `maxCount` athletes.
+  const athletesByScore = new Map<number, AthleteRow[]>();
+  for (let index = 0; index < firstScores.length; index += 1) {
+    if (firstScores[index] === NO_MATCH) continue;
+    const score = sumScores(termScores, index);
+    if (score === NO_MATCH) continue;
+    const group = athletesByScore.get(score) ?? [];
+    const athlete = directory.athletes[index];
+    if (group.length < maxCount && athlete && matchesFilter(athlete, filter)) {
+      group.push(athlete);
+      athletesByScore.set(score, group);
+    }
   }
-  return { name, club: directory.clubNameIndex.matchTerm(term) };
+  return [...athletesByScore].sort(([left], [right]) => right - left).flatMap(([, group]) => group);
 }
 
-/** Returns the sort penalty of the athlete at `index`, or null when a term does not match. */
-function calculatePenalty(terms: readonly TermMatches[], index: number): number | null {
-  let penalty = 0;
-  for (const { name, club } of terms) {
-    const isNameMatch = name[index] !== NO_MATCH;
-    const match = isNameMatch ? name[index] : club[index];
-    if (match === NO_MATCH) return null;
-    if (!isNameMatch) penalty += CLUB_PENALTY;
-    if (match === PREFIX_MATCH) penalty += PREFIX_PENALTY;
+function findByFilter(directory: Directory, filter: AthleteFilter, maxCount: number): AthleteRow[] {
+  if (!filter.state && !filter.gender && !filter.category) return [];
+  const athletes: AthleteRow[] = [];
+  for (const athlete of directory.athletes) {
+    if (matchesFilter(athlete, filter)) athletes.push(athlete);
+    if (athletes.length === maxCount) break;
   }
-  return penalty;
+  return athletes;
 }
 
 /** Orders name matches before club matches, whole words before prefixes, then by rating. */
 export function searchAthletes(directory: Directory, query: SearchQuery): SearchResult {
   const { q = "", limit = MAX_SEARCH_RESULTS } = query;
-  const terms = parseSearchTerms(q).map((term) => matchTerm(directory, term));
-  const isFilterOnly = q.trim() === "" && Boolean(query.state ?? query.gender ?? query.category);
-  if (terms.length === 0 && !isFilterOnly) return { athletes: [], truncated: false };
-
-  // The directory is in rating order, so each penalty needs only its first `limit` athletes.
-  const athletesByPenalty = new Map<number, AthleteRow[]>();
-  let matchCount = 0;
-  directory.athletes.forEach((athlete, index) => {
-    const penalty = calculatePenalty(terms, index);
-    if (penalty === null || !matchesFilter(athlete, query)) return;
-    matchCount += 1;
-    const group = athletesByPenalty.get(penalty);
-    if (!group) athletesByPenalty.set(penalty, [athlete]);
-    else if (group.length < limit) group.push(athlete);
-  });
-
-  const athletes = [...athletesByPenalty]
-    .sort(([left], [right]) => left - right)
-    .flatMap(([, group]) => group);
-  return { athletes: athletes.slice(0, limit), truncated: matchCount > limit };
+  // One athlete past the limit shows that the result is truncated.
+  const athletes =
+    q.trim() === ""
+      ? findByFilter(directory, query, limit + 1)
+      : findByText(directory, q.slice(0, MAX_QUERY_LENGTH), query, limit + 1);
+  return { athletes: athletes.slice(0, limit), truncated: athletes.length > limit };
 }

@@ -1,8 +1,8 @@
 import type { AthleteRow } from "../athletes/athlete";
 import type { Gender } from "../athletes/categories";
-import { matchesFilter, type AthleteFilter } from "./athlete-filter";
+import type { AthleteFilter } from "./athlete-filter";
+import { readCell } from "./columns";
 import type { Directory } from "./directory";
-import { createRankCounter } from "./rank-counter";
 
 export const PAGE_SIZE = 50;
 
@@ -28,32 +28,16 @@ export interface AthletePage<Row extends AthleteRow = StandingRow> {
   athletes: Row[];
 }
 
-function getPreviousRating({ rating, weeklyChange }: AthleteRow): number | null {
-  return weeklyChange === null ? null : rating - weeklyChange;
-}
-
-function mapRatingsToRanks(ratings: readonly number[]): Map<number | null, number> {
-  const getNextRank = createRankCounter();
-  const descending = Int32Array.from(ratings).sort().reverse();
-  return new Map(Array.from(descending, (rating) => [rating, getNextRank(rating)]));
-}
-
 export function listStandings(directory: Directory, query: StandingsQuery): AthletePage {
   const { offset = 0, limit = PAGE_SIZE } = query;
-  const athletes = directory.activeAthletes[query.gender].filter((athlete) =>
-    matchesFilter(athlete, query),
-  );
-  const previousRanks = mapRatingsToRanks(
-    athletes.flatMap((athlete) => getPreviousRating(athlete) ?? []),
-  );
-  const getNextRank = createRankCounter();
-  const ranked = athletes.map((athlete) => ({ athlete, position: getNextRank(athlete.rating) }));
+  const { athletes, positions, getPreviousPosition } = directory.rankedLists.getList(query);
   return {
     total: athletes.length,
-    athletes: ranked.slice(offset, offset + limit).map(({ athlete, position }) => {
-      const previousPosition = previousRanks.get(getPreviousRating(athlete));
+    athletes: athletes.slice(offset, offset + limit).map((athlete, index) => {
+      const position = readCell(positions, offset + index);
+      const previousPosition = getPreviousPosition(athlete);
       const positionChange = previousPosition === undefined ? null : previousPosition - position;
-      return { ...athlete, position, positionChange };
+      return { position, positionChange, ...athlete };
     }),
   };
 }

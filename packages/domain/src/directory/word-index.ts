@@ -1,50 +1,37 @@
 import { getSearchTokens } from "../text/fold";
 
-export const NO_MATCH = 0;
-export const PREFIX_MATCH = 1;
-export const WHOLE_WORD_MATCH = 2;
-
-interface Posting {
+export interface Posting<Value> {
   token: string;
-  textIndexes: number[];
+  /** The values added with a text that contains `token`. */
+  values: readonly Value[];
 }
 
-/** An inverted index from folded words to the texts that contain them. */
-export class WordIndex {
-  private textCount = 0;
+/** An inverted index from folded words to values. */
+export class WordIndex<Value> {
   /** Keyed by the unfolded word, so that each distinct word is folded once. */
-  private readonly textIndexesByWord = new Map<string, number[]>();
-  private readonly postingsByInitial = new Map<string, Posting[]>();
+  private readonly valuesByWord = new Map<string, Value[]>();
+  private readonly postingsByInitial = new Map<string, Posting<Value>[]>();
 
-  /** Appends `text`; its index is the number of texts added before it. */
-  addText(text: string): void {
+  addText(text: string, value: Value): void {
     for (const word of text.split(" ")) {
-      (this.textIndexesByWord.get(word) ?? this.addWord(word)).push(this.textCount);
+      (this.valuesByWord.get(word) ?? this.addWord(word)).push(value);
     }
-    this.textCount += 1;
   }
 
-  /** Returns, for each text index, NO_MATCH, PREFIX_MATCH or WHOLE_WORD_MATCH. */
-  matchTerm(term: string): Uint8Array {
-    const matches = new Uint8Array(this.textCount);
-    for (const { token, textIndexes } of this.postingsByInitial.get(term.charAt(0)) ?? []) {
-      if (!token.startsWith(term)) continue;
-      const match = token === term ? WHOLE_WORD_MATCH : PREFIX_MATCH;
-      for (const index of textIndexes) {
-        if (matches[index] !== WHOLE_WORD_MATCH) matches[index] = match;
-      }
-    }
-    return matches;
+  /** Returns the postings whose token starts with the folded `term`. */
+  findPostings(term: string): Posting<Value>[] {
+    const postings = this.postingsByInitial.get(term.charAt(0)) ?? [];
+    return postings.filter(({ token }) => token.startsWith(term));
   }
 
-  private addWord(word: string): number[] {
-    const textIndexes: number[] = [];
-    this.textIndexesByWord.set(word, textIndexes);
+  private addWord(word: string): Value[] {
+    const values: Value[] = [];
+    this.valuesByWord.set(word, values);
     for (const token of getSearchTokens(word)) {
       const postings = this.postingsByInitial.get(token.charAt(0)) ?? [];
-      postings.push({ token, textIndexes });
+      postings.push({ token, values });
       this.postingsByInitial.set(token.charAt(0), postings);
     }
-    return textIndexes;
+    return values;
   }
 }

@@ -1,0 +1,65 @@
+import type { AthleteRow } from "../athletes/athlete";
+import type { Club } from "../athletes/club";
+import { WordIndex } from "./word-index";
+
+export const NO_MATCH = 0;
+const CLUB_SCORE = 1;
+// Exceeds any sum of whole-word bonuses, since a query has at most 50 terms.
+const NAME_SCORE = 128;
+const WHOLE_WORD_BONUS = 1;
+
+const FEDERATION_NUMBER = /^0*[1-9]\d{0,9}$/;
+
+function raiseScores(scores: Uint8Array, athleteIndexes: readonly number[], score: number): void {
+  for (const index of athleteIndexes) {
+    if ((scores[index] ?? NO_MATCH) < score) scores[index] = score;
+  }
+}
+
+/** Finds athletes by the words of their name and club, and by federation number. */
+export class SearchIndex {
+  private readonly federationNumbers: number[] = [];
+  private readonly names = new WordIndex<number>();
+  /** Each value is the roster of one club, so that a club's name is indexed once. */
+  private readonly clubNames = new WordIndex<number[]>();
+  private readonly rostersByClub = new Map<Club, number[]>();
+
+  /** Appends `athlete`, whose index is the number of athletes added before. */
+  addAthlete({ federationId, name, club }: AthleteRow): void {
+    const index = this.federationNumbers.length;
+    this.federationNumbers.push(Number(federationId));
+    this.names.addText(name, index);
+    if (club) (this.rostersByClub.get(club) ?? this.addClub(club)).push(index);
+  }
+
+  /** Returns, for each athlete index, NO_MATCH or a score that is higher for a better match. */
+  scoreTerm(term: string): Uint8Array {
+    const scores = new Uint8Array(this.federationNumbers.length);
+    const getBonus = (token: string): number => (token === term ? WHOLE_WORD_BONUS : 0);
+    if (FEDERATION_NUMBER.test(term)) this.scoreNumbers(scores, Number(term));
+    for (const { token, values } of this.names.findPostings(term)) {
+      raiseScores(scores, values, NAME_SCORE + getBonus(token));
+    }
+    for (const { token, values: rosters } of this.clubNames.findPostings(term)) {
+      for (const roster of rosters) raiseScores(scores, roster, CLUB_SCORE + getBonus(token));
+    }
+    return scores;
+  }
+
+  /** A federation number counts as a word of the athlete's name. */
+  private scoreNumbers(scores: Uint8Array, prefix: number): void {
+    this.federationNumbers.forEach((federationNumber, index) => {
+      let leadingDigits = federationNumber;
+      while (leadingDigits > prefix) leadingDigits = Math.trunc(leadingDigits / 10);
+      if (leadingDigits !== prefix) return;
+      scores[index] = NAME_SCORE + (federationNumber === prefix ? WHOLE_WORD_BONUS : 0);
+    });
+  }
+
+  private addClub(club: Club): number[] {
+    const roster: number[] = [];
+    this.rostersByClub.set(club, roster);
+    this.clubNames.addText(club.name, roster);
+    return roster;
+  }
+}
