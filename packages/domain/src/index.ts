@@ -15,6 +15,7 @@ export * from "./history/match-record";
 export * from "./history/snapshots";
 export * from "./matches/athlete-match";
 export * from "./matches/match";
+export * from "./matches/phase";
 export * from "./matches/score";
 export * from "./sync-run";
 export * from "./text/fold";

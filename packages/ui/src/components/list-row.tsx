@@ -1,28 +1,29 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { YStack } from "tamagui";
+import { styled, View, YStack } from "tamagui";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
+const ROW_STYLE = {
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "flex-start",
+  gap: "$3",
+  paddingHorizontal: "$4",
+  paddingVertical: 10,
+  borderBottomWidth: 1,
+  borderColor: "$borderColor",
+} as const;
+
 /** A pressable, full-width row with a divider under it. */
 export function ListRow(props: TouchableProps): ReactNode {
-  return (
-    <Touchable
-      flexDirection="row"
-      alignItems="center"
-      justifyContent="flex-start"
-      gap="$3"
-      paddingHorizontal="$4"
-      paddingVertical={10}
-      borderBottomWidth={1}
-      borderColor="$borderColor"
-      hoverStyle={{ backgroundColor: "$subtle" }}
-      {...props}
-    />
-  );
+  return <Touchable {...ROW_STYLE} hoverStyle={{ backgroundColor: "$subtle" }} {...props} />;
 }
+
+/** A `ListRow` that cannot be pressed. */
+export const StaticRow = styled(View, ROW_STYLE);
 
 interface ActionCardProps extends Omit<TouchableProps, "children"> {
   icon: LucideIcon;

@@ -1,0 +1,100 @@
+import { findScoreError, isCountedMatch, type AthleteMatch } from "@set-a-set/domain";
+import { Badge, ListRow, StaticRow, Text, YStack, type BadgeTone } from "@set-a-set/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RouteLink } from "@/components/route-link";
+import { formatScore, formatSigned, joinDetails } from "@/lib/language/formatters";
+import { useFormatters } from "@/lib/language/use-formatters";
+import { getPointsColor } from "./points-color";
+import { usePhaseLabel } from "./use-phase-label";
+
+interface MatchRowProps {
+  entry: AthleteMatch;
+  /** What the row names and opens. */
+  subject?: "opponent" | "competition";
+  showsEventCategory?: boolean;
+}
+
+function getResultTone({ match, result }: AthleteMatch): BadgeTone {
+  if (!isCountedMatch(match)) return "neutral";
+  return result === "W" ? "win" : "loss";
+}
+
+/** A full-width row for one match, read from the athlete's side. */
+export function MatchRow({
+  entry,
+  subject = "opponent",
+  showsEventCategory = false,
+}: MatchRowProps): ReactNode {
+  const { t } = useTranslation(["matches", "common"]);
+  const { formatDay } = useFormatters();
+  const getPhaseLabel = usePhaseLabel();
+  const { match, athlete, opponent, result } = entry;
+  const { title, href } =
+    subject === "competition"
+      ? {
+          title: match.competition.name,
+          href: `/competitions/${encodeURIComponent(match.competitionId)}`,
+        }
+      : {
+          title: opponent.name ?? t("common:athlete.unnamed"),
+          href: opponent.id === null ? null : `/athletes/${opponent.id}`,
+        };
+
+  const content = (
+    <>
+      <Badge
+        role="img"
+        aria-label={result ? t(`common:result.name.${result}`) : t("row.noWinner")}
+        tone={getResultTone(entry)}
+        minWidth={28}
+        paddingHorizontal={0}
+      >
+        {result ? t(`common:result.${result}`) : "–"}
+      </Badge>
+      <YStack flex={1} gap="$0.5">
+        <Text strong>{title}</Text>
+        {entry.sets.length > 0 && (
+          <Text variant="small" numeric muted={match.flagged}>
+            {entry.sets.map((set) => formatScore(set.pointsFor, set.pointsAgainst)).join(", ")}
+          </Text>
+        )}
+        {match.flagged && (
+          <Text variant="caption" strong color="$warning">
+            {t(`row.flag.${findScoreError(match) ?? "invalid-set"}`)}
+          </Text>
+        )}
+        <Text variant="caption" muted>
+          {joinDetails(
+            formatDay(match.date),
+            getPhaseLabel(match.phase),
+            showsEventCategory && match.eventCategory,
+            result === null && t("row.noWinner"),
+          )}
+        </Text>
+      </YStack>
+      <YStack alignItems="flex-end" gap="$0.5">
+        <Text variant="heading" numeric>
+          {match.walkover ? t("row.walkover") : formatScore(entry.setsFor, entry.setsAgainst)}
+        </Text>
+        {athlete.ratingChange !== null && (
+          <Text variant="small" strong numeric color={getPointsColor(athlete.ratingChange)}>
+            {t("row.points", { points: formatSigned(athlete.ratingChange) })}
+          </Text>
+        )}
+        {opponent.ratingBefore !== null && (
+          <Text variant="caption" muted numeric>
+            {t("row.opponentRating", { rating: opponent.ratingBefore })}
+          </Text>
+        )}
+      </YStack>
+    </>
+  );
+
+  if (href === null) return <StaticRow alignItems="flex-start">{content}</StaticRow>;
+  return (
+    <RouteLink href={href}>
+      <ListRow alignItems="flex-start">{content}</ListRow>
+    </RouteLink>
+  );
+}
