@@ -1,0 +1,12 @@
+export type { NamedAthlete, RecordActions } from "./record-actions";
+export * from "./record-hooks";
+export {
+  MAX_FOLLOW_COUNT,
+  MAX_GROUP_OPPONENT_COUNT,
+  MAX_NOTE_LENGTH,
+  type Follow,
+  type GroupSheet,
+  type Me,
+  type Note,
+  type Prefs,
+} from "./user-records";

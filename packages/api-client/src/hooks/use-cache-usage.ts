@@ -1,0 +1,51 @@
+import { useQuery } from "@tanstack/react-query";
+import { useCallback } from "react";
+import { useStore } from "zustand";
+import { directoryPayloadQuery, HISTORY_KEY_PREFIX, latestSyncQuery } from "../queries/definitions";
+import { CACHE_ENTRIES_KEY } from "../queries/saved-query";
+import { sumSizes, type CacheEntryInfo } from "../storage/cache-layout";
+import { useDataClient } from "./client-context";
+
+export interface CacheSection {
+  count: number;
+  /** In bytes. */
+  size: number;
+}
+
+export interface CacheUsage {
+  /** `count` is the number of athletes, and 0 until the directory is restored. */
+  directory: CacheSection;
+  histories: CacheSection;
+  otherScreens: CacheSection;
+  totalSize: number;
+}
+
+/** The stored entries, kept current. Undefined until storage has been read. */
+export function useCacheEntries(): CacheEntryInfo[] | undefined {
+  const { cacheStore } = useDataClient();
+  return useQuery({ queryKey: CACHE_ENTRIES_KEY, queryFn: () => cacheStore.listEntries() }).data;
+}
+
+export function useCacheUsage(): CacheUsage | undefined {
+  const directory = useStore(useDataClient().directory.store, (state) => state.directory);
+  const entries = useCacheEntries()?.filter(({ key }) => key !== latestSyncQuery.key);
+  if (!entries) return undefined;
+
+  const directories = entries.filter(({ key }) => key === directoryPayloadQuery.key);
+  const histories = entries.filter(({ key }) => key.startsWith(HISTORY_KEY_PREFIX));
+  const others = entries.filter(
+    (entry) => !directories.includes(entry) && !histories.includes(entry),
+  );
+  return {
+    directory: { count: directory?.athletes.length ?? 0, size: sumSizes(directories) },
+    histories: { count: histories.length, size: sumSizes(histories) },
+    otherScreens: { count: others.length, size: sumSizes(others) },
+    totalSize: sumSizes(entries),
+  };
+}
+
+/** Returns a function that removes every saved copy, and rejects when storage does. */
+export function useClearCache(): () => Promise<void> {
+  const client = useDataClient();
+  return useCallback(() => client.clearCache(), [client]);
+}

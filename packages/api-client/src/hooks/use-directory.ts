@@ -1,0 +1,106 @@
+import type { Directory } from "@set-a-set/domain";
+import { useCallback, useEffect, useMemo } from "react";
+import { useStore } from "zustand";
+import type { DataClient } from "../data-client";
+import type { DirectoryQuery } from "../directory/directory-queries";
+import { useDataClient } from "./client-context";
+import { getFailureStatus, type Resource } from "./resource";
+import { useScopeParts } from "./saved-data-scope";
+import { useKeyedValue } from "./use-keyed-value";
+import { useSavedQuery } from "./use-saved-query";
+
+/** Reports the directory to the screen's scope while `isShown`, and returns its `refresh`. */
+function useDirectoryPart(isShown: boolean): () => Promise<void> {
+  const { directory, synchronizer } = useDataClient();
+  const savedAt = useStore(directory.store, (state) => (isShown ? state.savedAt : null));
+  const hasFailed = useStore(directory.store, (state) => isShown && state.hasFailed);
+  const refresh = useCallback(() => synchronizer.refreshDirectory(), [synchronizer]);
+  useScopeParts(
+    useMemo(
+      () => (isShown ? [{ savedAt, hasFailed, refresh }] : []),
+      [isShown, savedAt, hasFailed, refresh],
+    ),
+  );
+  return refresh;
+}
+
+/** The whole directory, for reads that the API does not serve. It is downloaded if missing. */
+export function useDirectory(): Resource<Directory> {
+  const client = useDataClient();
+  const directory = useStore(client.directory.store, (state) => state.directory);
+  const hasFailed = useStore(
+    client.directory.store,
+    (state) => state.isRestored && state.hasFailed,
+  );
+  const isDeviceOnline = useStore(client.connectivity, (state) => state.isDeviceOnline);
+  const refresh = useDirectoryPart(true);
+
+  useEffect(() => {
+    client.synchronizer.enableDownloads();
+    if (directory) return;
+    void client.directory.restoreDirectory();
+    void refresh();
+  }, [client, directory, refresh]);
+
+  return useMemo(() => {
+    if (directory) return { status: "ready", data: directory, refresh };
+    return { status: hasFailed ? getFailureStatus(isDeviceOnline) : "loading", refresh };
+  }, [directory, hasFailed, isDeviceOnline, refresh]);
+}
+
+/** Saves a result by itself, so that a cold start shows it before the directory is restored. */
+async function saveResult<Data>(
+  client: DataClient,
+  query: DirectoryQuery<Data>,
+  data: Data,
+  { dataVersion }: Directory,
+): Promise<void> {
+  const info = await client.cacheStore.readInfo(query.key);
+  const { savedAt } = client.directory.store.getState();
+  if (info?.dataVersion === dataVersion) await client.cacheStore.markViewed(query.key);
+  else if (savedAt !== null) {
+    await client.persister.saveCopy(query, { kind: "found", data, savedAt, dataVersion });
+  }
+}
+
+export interface DirectoryQueryOptions {
+  /** Set it for a result that no cold start shows, such as a search. */
+  isTransient?: boolean;
+}
+
+/**
+ * Asks the API until the device has the directory, and reads the directory from then on. A null
+ * `definition` is `not-found`.
+ */
+export function useDirectoryQuery<Data>(
+  definition: DirectoryQuery<Data> | null,
+  { isTransient = false }: DirectoryQueryOptions = {},
+): Resource<Data> {
+  const client = useDataClient();
+  const query = useKeyedValue(definition, definition?.key);
+  const directory = useStore(client.directory.store, (state) => state.directory);
+  const data = useMemo(() => (directory ? query?.read(directory) : undefined), [directory, query]);
+  const refresh = useDirectoryPart(data !== undefined);
+  const remote = useSavedQuery(data === undefined ? query : null);
+
+  const hasFailed = remote.status === "offline" || remote.status === "failed";
+  const isUnsaved = hasFailed || remote.status === "loading";
+  const awaitsDirectory = useStore(
+    client.directory.store,
+    (state) => isUnsaved && !state.isRestored,
+  );
+  useEffect(() => {
+    if (awaitsDirectory) void client.directory.restoreDirectory();
+  }, [client, awaitsDirectory]);
+
+  useEffect(() => {
+    if (isTransient || !query || !directory || data === undefined) return;
+    // A failure costs only the head start: the directory holds the same rows.
+    saveResult(client, query, data, directory).catch(() => undefined);
+  }, [client, isTransient, query, directory, data]);
+
+  return useMemo(() => {
+    if (data !== undefined) return { status: "ready", data, refresh };
+    return awaitsDirectory ? { status: "loading", refresh: remote.refresh } : remote;
+  }, [data, refresh, awaitsDirectory, remote]);
+}

@@ -1,0 +1,72 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type { QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+  type Persister,
+} from "@tanstack/react-query-persist-client";
+import * as v from "valibot";
+import type { CacheStore } from "../storage/cache-store";
+import { decodeValue, encodeValue } from "../storage/codec";
+import { getQueryKey, type SavedCopy, type SavedQuery } from "./saved-query";
+
+async function deserializeClient(text: string, schema: v.GenericSchema): Promise<PersistedClient> {
+  const client = (await decodeValue(text)) as PersistedClient;
+  const copySchema: v.GenericSchema<SavedCopy<unknown>> = v.object({
+    kind: v.literal("found"),
+    data: schema,
+    savedAt: v.number(),
+    dataVersion: v.nullable(v.string()),
+  });
+  v.assert(copySchema, client.clientState.queries[0]?.state.data);
+  return client;
+}
+
+/** Moves one query at a time between the query cache and storage, with a persister for each. */
+export class CopyPersister {
+  constructor(
+    private readonly queryClient: QueryClient,
+    private readonly cacheStore: CacheStore,
+  ) {}
+
+  /** Loads the saved copy of `query` into the query cache, whatever its age. */
+  async restoreCopy<Data>(query: SavedQuery<Data>): Promise<void> {
+    try {
+      await persistQueryClientRestore({
+        queryClient: this.queryClient,
+        persister: this.createPersister(query),
+        maxAge: Infinity,
+      });
+    } catch {
+      // The persister has removed the unreadable copy, so the query continues as unsaved.
+    }
+  }
+
+  /** Puts `copy` in the query cache at once, then in storage if it fits. Never rejects. */
+  saveCopy<Data>(query: SavedQuery<Data>, copy: SavedCopy<Data>): Promise<void> {
+    const cachedCopy = this.queryClient.setQueryData<SavedCopy<Data>>(getQueryKey(query.key), copy);
+    return persistQueryClientSave({
+      queryClient: this.queryClient,
+      persister: this.createPersister(query, cachedCopy),
+      dehydrateOptions: { shouldDehydrateQuery: ({ queryKey }) => queryKey[1] === query.key },
+    });
+  }
+
+  private createPersister<Data>(query: SavedQuery<Data>, copy?: SavedCopy<Data>): Persister {
+    return createAsyncStoragePersister({
+      key: query.key,
+      serialize: encodeValue,
+      deserialize: (text) => deserializeClient(text, query.schema),
+      storage: {
+        getItem: (key) => this.cacheStore.readValue(key),
+        removeItem: (key) => this.cacheStore.removeEntries((entry) => entry.key === key),
+        setItem: async (key, value) => {
+          // Encoding spans several tasks, in which the copy can be replaced or deleted.
+          if (!copy || this.queryClient.getQueryData(getQueryKey(key)) !== copy) return;
+          await this.cacheStore.writeValue(key, value, copy.dataVersion);
+        },
+      },
+    });
+  }
+}
