@@ -82,6 +82,15 @@ export const SURNAMES: NameWords = {
       "Alt Baum Berg Eich Feld Gold Gross Hart Hoff Kauf Klein Lang Lind Neu Rein Rosen Stein Wald Weiss Winter",
       "mann er hardt bach meyer hofer dorf ke",
     ),
+    ...combineParts(
+      "Bar Bor Dombr Grab Jank Jabl Kam Koz Lew Maj Mal Now Orl Pawl Rutk Sad Sok Wis Woj Zal",
+      "owski inski ewski ak czuk enko icz",
+    ),
+    ...combineParts(
+      `Alv Amor Arr Barr Bot Cabr Cald Canh Carr Cerq Cord Cout Figu Frag Gam Lam Loured Mad Mont
+       Negr Pedr Pen Quint Ram Reb Sarm Serr Sobr Tab Val Var Vil`,
+      "eira eiro edo oso al ares elo ado ões ilho",
+    ),
   ],
 };
 

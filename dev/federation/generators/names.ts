@@ -8,13 +8,26 @@ import {
 } from "./name-words";
 import type { Random } from "./random";
 
-const RARE_WORD_PROBABILITY = 0.15;
+const RARE_WORD_PROBABILITY = 0.18;
+const RESPELLING_PROBABILITY = 0.5;
 const LONG_NAME_LENGTH = 58;
 
+/** Registry offices spell one name in many ways. */
+const RESPELLINGS: [pattern: RegExp, replacement: string][] = [
+  [/I/, "Y"],
+  [/V/, "W"],
+  [/C(?=[AOL])/, "K"],
+  [/(?<=[AEIOU])S(?=[AEIOU])/, "Z"],
+  [/(?<=[AEIOU])([LNT])(?=[AEIOU])/, "$1$1"],
+  [/([LNT])\1/, "$1"],
+];
+
 function pickWord(random: Random, { common, rare }: NameWords): string {
-  return random.nextBoolean(RARE_WORD_PROBABILITY)
-    ? random.pickItem(rare)
-    : random.pickItem(common, 1.8);
+  if (!random.nextBoolean(RARE_WORD_PROBABILITY)) return random.pickItem(common, 1.8);
+  const word = random.pickItem(rare);
+  if (!random.nextBoolean(RESPELLING_PROBABILITY)) return word;
+  const [pattern, replacement] = random.pickItem(RESPELLINGS);
+  return word.replace(pattern, replacement);
 }
 
 function pickSurname(random: Random): string {

@@ -11,6 +11,8 @@ export interface WorldOptions {
   size?: number;
   /** The history starts on this year's first Monday. */
   firstSeason?: number;
+  /** A Monday that replaces `firstSeason`. It shifts the dates, and leaves the results the same. */
+  firstWeek?: CalendarDay;
 }
 
 /** Returns the made-up federation as it stands on `date`. A later date extends the same history. */
@@ -19,8 +21,8 @@ export function createWorld({
   seed = 1,
   size = 2000,
   firstSeason = 2024,
+  firstWeek = getWeekStart(`${firstSeason}-01-07`),
 }: WorldOptions): World {
-  const firstWeek = getWeekStart(`${firstSeason}-01-07`);
   if (date < firstWeek)
     throw new RangeError(`date must be ${firstWeek} or later, received ${date}`);
   const weekCount = Math.floor(countDaysBetween(firstWeek, date) / 7) + 1;

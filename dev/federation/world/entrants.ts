@@ -1,4 +1,3 @@
-import { getSeason } from "@set-a-set/domain";
 import { generateName, shortenName } from "../generators/names";
 import type { Random } from "../generators/random";
 import { isNationalLevel, type ScheduledEvent } from "./calendar";
@@ -19,11 +18,11 @@ const DEBUT_FACTOR = 12;
 const BELOW_DIVISION_FACTOR = 0.0005;
 
 function getEntryWeight(
-  { athlete, activity }: Player,
+  { athlete, activity, birthWeekIndex }: Player,
   rule: CategoryRule,
   event: ScheduledEvent,
 ): number {
-  const age = getSeason(event.startDate) - athlete.birthYear;
+  const age = Math.floor((event.weekIndex - birthWeekIndex) / 52);
   if (athlete.rating >= rule.maxRating || age < rule.minAge || age > rule.maxAge) return 0;
   const isLocal = athlete.state === event.state && !isNationalLevel(event.level);
   const stateFactor = isLocal ? HOME_STATE_FACTOR : 1;

@@ -11,6 +11,8 @@ export interface Player {
   /** The true level in rating points. It decides matches, and the rating follows it. */
   strength: number;
   weeklyStrengthGain: number;
+  /** Negative: the number of weeks from birth to the first week. */
+  birthWeekIndex: number;
   /** The relative probability of entering an event; 0 once the athlete has stopped playing. */
   activity: number;
 }
@@ -55,7 +57,7 @@ export class Population {
     for (let index = 0; index < founderCount; index++) {
       const gender = index % 5 === 1 ? "F" : "M";
       const fraction = (index + random.nextFraction()) / founderCount;
-      this.#addPlayer(gender, getFounderRating(gender, fraction), firstWeek);
+      this.#addPlayer(gender, getFounderRating(gender, fraction), 0, firstWeek);
     }
   }
 
@@ -80,12 +82,12 @@ export class Population {
 
     const arrivalCount = countDue(this.#size * WEEKLY_ARRIVAL_RATE, weekIndex);
     for (let index = 0; index < arrivalCount; index++) {
-      this.#addPlayer(random.nextBoolean(0.2) ? "F" : "M", STARTING_RATING, weekStart);
+      this.#addPlayer(random.nextBoolean(0.2) ? "F" : "M", STARTING_RATING, weekIndex, weekStart);
     }
   }
 
   // Oddities go by index, not by chance, so that a small world has each of them too.
-  #addPlayer(gender: Gender, rating: number, weekStart: CalendarDay): void {
+  #addPlayer(gender: Gender, rating: number, weekIndex: number, weekStart: CalendarDay): void {
     const random = this.#random;
     const index = this.players.length;
     const club = random.pickItem(this.clubs, rating < ELITE_RATING ? 1 : ELITE_CLUB_SKEW);
@@ -112,6 +114,7 @@ export class Population {
       athlete,
       strength: rating + random.nextInteger(-150, 200),
       weeklyStrengthGain: age < 20 ? random.nextInteger(0, 5) : random.nextInteger(-1, 1),
+      birthWeekIndex: weekIndex - age * 52,
       activity: neverPlays ? 0 : (0.3 + 3 * random.nextFraction() ** 4) * Math.sqrt(rating),
     });
   }
