@@ -42,7 +42,8 @@ async function loadFile(path: string, allPaths: ReadonlySet<string>): Promise<We
 }
 
 function hashInlineScripts(html: string): string[] {
-  return [...html.matchAll(INLINE_SCRIPT)].flatMap(([, script]) =>
+  // A browser normalizes line endings before it hashes a script.
+  return [...html.replaceAll("\r\n", "\n").matchAll(INLINE_SCRIPT)].flatMap(([, script]) =>
     script ? [`'sha256-${hash("sha256", script, "base64")}'`] : [],
   );
 }
