@@ -1,3 +1,9 @@
 export { default as common } from "./common.json";
+export { default as follows } from "./follows.json";
+export { default as matchup } from "./matchup.json";
+export { default as me } from "./me.json";
+export { default as notes } from "./notes.json";
 export { default as search } from "./search.json";
 export { default as matches } from "./matches.json";
+export { default as settings } from "./settings.json";
+export { default as offline } from "./offline.json";

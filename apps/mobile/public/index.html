@@ -49,6 +49,9 @@
       a {
         text-decoration: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       button {
         padding: 0;
         border: 0;

@@ -6,7 +6,7 @@ export {
 } from "./directory/directory-queries";
 export type { DownloadOutcome } from "./histories/history-downloader";
 export { DataClientProvider } from "./hooks/client-context";
-export type { Resource, UnavailableStatus } from "./hooks/resource";
+export { isPending, type Resource, type UnavailableStatus } from "./hooks/resource";
 export { SavedDataScope, useRefreshScope, useSavedDataNotice } from "./hooks/saved-data-scope";
 export * from "./hooks/use-athletes";
 export { useCacheUsage, useClearCache, type CacheUsage } from "./hooks/use-cache-usage";

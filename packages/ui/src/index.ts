@@ -3,6 +3,7 @@ export * from "./components/badges";
 export * from "./components/button";
 export * from "./components/card";
 export * from "./components/chip";
+export * from "./components/disclosure";
 export * from "./components/empty-state";
 export * from "./components/fields";
 export * from "./components/icon";

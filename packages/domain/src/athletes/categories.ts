@@ -25,6 +25,10 @@ export function isCategoryOf(gender: Gender, value: string): value is Category {
   return getCategories(gender).some((category) => category === value);
 }
 
+export function isHigherCategory(category: Category, other: Category): boolean {
+  return CATEGORIES.indexOf(category) < CATEGORIES.indexOf(other);
+}
+
 /** Returns the bands of `gender`, highest first. */
 export function getRatingBands(gender: Gender): RatingBand[] {
   return getCategories(gender).flatMap((category) => {

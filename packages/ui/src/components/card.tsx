@@ -10,6 +10,15 @@ export const Card = styled(YStack, {
   borderRadius: "$3",
 });
 
+/** A card of full-width rows. The last row's divider is hidden under the card's outline. */
+export function RowsCard({ children, ...props }: YStackProps): ReactNode {
+  return (
+    <Card padding={0} overflow="hidden" {...props}>
+      <YStack marginBottom={-1}>{children}</YStack>
+    </Card>
+  );
+}
+
 /** A blue table top with its white edge line. Its text uses `$onTable` and `$onTableMuted`. */
 export function TableCard(props: YStackProps): ReactNode {
   return (

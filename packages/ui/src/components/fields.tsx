@@ -40,9 +40,10 @@ function Field({ label, style, ...props }: FieldProps & { style: TextStyle }): R
   );
 }
 
+/** Grows with its text. */
 export function TextArea(props: FieldProps): ReactNode {
   return (
-    <Field multiline style={{ minHeight: 96, padding: 12, textAlignVertical: "top" }} {...props} />
+    <Field multiline style={{ minHeight: 48, padding: 12, textAlignVertical: "top" }} {...props} />
   );
 }
 

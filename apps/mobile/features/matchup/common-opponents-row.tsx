@@ -1,0 +1,81 @@
+import type { CommonOpponent, WinLossRecord } from "@set-a-set/domain";
+import { Disclosure, ListRow, Text, YStack } from "@set-a-set/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RouteLink } from "@/components/route-link";
+import { formatRecord } from "@/lib/language/formatters";
+import { RecordBadge } from "./record-badge";
+import { MissingHistoryRow, StatusRow } from "./status-row";
+import type { Matchup } from "./use-matchup";
+
+const COLUMN_WIDTH = 64;
+/** The row's gutter plus the summary's chevron, so that the columns line up with the totals. */
+const ROW_END_PADDING = 46;
+
+interface ColumnLabels {
+  athleteLabel: string;
+  opponentLabel: string;
+}
+
+function TotalColumn({ name, record }: { name: string; record: WinLossRecord }): ReactNode {
+  return (
+    <YStack minWidth={COLUMN_WIDTH} maxWidth="30%" gap="$0.5" alignSelf="flex-end">
+      <Text variant="caption" muted textAlign="center">
+        {name}
+      </Text>
+      <RecordBadge record={record} />
+    </YStack>
+  );
+}
+
+function OpponentRow({
+  opponent,
+  ...labels
+}: ColumnLabels & { opponent: CommonOpponent }): ReactNode {
+  const { t } = useTranslation("matchup");
+  const label = t("commonOpponents.row", {
+    ...labels,
+    opponent: opponent.name,
+    firstRecord: formatRecord(opponent.first),
+    secondRecord: formatRecord(opponent.second),
+  });
+  return (
+    <RouteLink href={`/athletes/${opponent.id}`}>
+      <ListRow aria-label={label} paddingRight={ROW_END_PADDING}>
+        <Text variant="small" flex={1}>
+          {opponent.name}
+        </Text>
+        <RecordBadge record={opponent.first} minWidth={COLUMN_WIDTH} />
+        <RecordBadge record={opponent.second} minWidth={COLUMN_WIDTH} />
+      </ListRow>
+    </RouteLink>
+  );
+}
+
+/** Shows both totals against the common opponents, and each opponent when it is expanded. */
+export function CommonOpponentsRow({
+  matchup: { commonOpponents, isLoading },
+  ...labels
+}: ColumnLabels & { matchup: Matchup }): ReactNode {
+  const { t } = useTranslation("matchup", { keyPrefix: "commonOpponents" });
+  if (!commonOpponents) return <MissingHistoryRow title={t("title")} isLoading={isLoading} />;
+  const { opponents, firstTotal, secondTotal } = commonOpponents;
+  if (opponents.length === 0) return <StatusRow title={t("title")} status={t("none")} />;
+  return (
+    <Disclosure
+      summary={
+        <>
+          <Text variant="small" strong flex={1}>
+            {t("count", { count: opponents.length })}
+          </Text>
+          <TotalColumn name={names.athleteLabel} record={firstTotal} />
+          <TotalColumn name={names.opponentLabel} record={secondTotal} />
+        </>
+      }
+    >
+      {opponents.map((opponent) => (
+        <OpponentRow key={opponent.id} opponent={opponent} {...labels} />
+      ))}
+    </Disclosure>
+  );
+}
