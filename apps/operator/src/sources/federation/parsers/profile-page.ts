@@ -18,7 +18,7 @@ export interface ProfileEventRow {
   ratingAfter: number;
 }
 
-/** Side A is the profile's athlete. */
+/** Side A is the left one, which is not always the profile's athlete. */
 export interface ProfileScore extends SetCounts {
   sets: SetPoints[];
 }
@@ -66,20 +66,12 @@ function parseScore(text: string): ProfileScore | null {
   return { sets, setsA: Number(leftSets), setsB: Number(rightSets) };
 }
 
-/** The athlete is not always on the left. A winner never loses points and a loser never gains any. */
-function orientScore(score: ProfileScore, ratingChange: number): ProfileScore {
-  const contradictsChange = (score.setsA - score.setsB) * ratingChange < 0;
-  if (!contradictsChange) return score;
-  const sets = score.sets.map((set) => ({ pointsA: set.pointsB, pointsB: set.pointsA }));
-  return { sets, setsA: score.setsB, setsB: score.setsA };
-}
-
 function parseMatchRow(cells: string[]): ProfileMatchRow | null {
   const row = parseEventRow(cells);
   const score = parseScore(cells[5] ?? "");
   const opponentName = cells[6];
   if (!row || !score || opponentName === undefined) return null;
-  return { ...row, ...orientScore(score, row.ratingChange), opponentName };
+  return { ...row, ...score, opponentName };
 }
 
 function parseGrid<Row>(
@@ -97,6 +89,9 @@ function parseGrid<Row>(
     throw new UnexpectedReplyError(
       `${unreadableRows.length} of ${parsed.length} ${rowLabel}s are unreadable`,
     );
+  }
+  if (parsed.length === 0 && $(`#${gridId}_DXMainTable`).text().includes("Pts::")) {
+    throw new UnexpectedReplyError(`table ${gridId} has points outside its data rows`);
   }
   return { rows, unreadableRows };
 }

@@ -1,0 +1,111 @@
+import { createHash } from "node:crypto";
+import type { CalendarDay } from "@set-a-set/domain";
+import { openEvent } from "../site/event-reader";
+import type { CrawlContext } from "./crawl-context";
+import type { EventState } from "./crawl-state";
+import { readEventResults, type EventResults } from "./event-results";
+import { canSampleCategories, isEventDue } from "./event-schedule";
+import { searchEvents } from "./event-search";
+import {
+  createEventTask,
+  getPreviousState,
+  getResumedState,
+  stageEvent,
+  stageEventStatus,
+} from "./event-units";
+import { SkipTracker } from "./skip-tracker";
+
+export interface EventSelection {
+  /** Replaces the search. These events are read even if their results have settled. */
+  eventIds?: readonly number[];
+  /** Where the search starts; by default after the last event that it found, else at 1. */
+  fromEventId?: number;
+}
+
+function createEventState(
+  eventId: number,
+  previous: EventState | undefined,
+  { status, records }: EventResults,
+  today: CalendarDay,
+): EventState {
+  const resultsHash =
+    records.length === 0
+      ? null
+      : createHash("sha256").update(JSON.stringify(records)).digest("hex");
+  const state = { eventId, status, resultsHash, checkedOn: today };
+  if (previous?.status === status && previous.resultsHash === resultsHash) {
+    return { ...state, changedOn: previous.changedOn };
+  }
+  if (previous?.resultsHash || previous?.status === "announced")
+    return { ...state, changedOn: today };
+  // With nothing to compare, the last match dates the results, so an old event settles at once.
+  const matchDates = records.flatMap((record) => (record.kind === "match" ? [record.date] : []));
+  const lastMatchDate = matchDates
+    .filter((date) => date <= today)
+    .sort()
+    .at(-1);
+  return { ...state, changedOn: lastMatchDate ?? today };
+}
+
+function getDueStates(context: CrawlContext): EventState[] {
+  const { published, resumed, today } = context;
+  const lastEventId = published.search?.lastEventId ?? 0;
+  return [...new Set([...published.events.keys(), ...resumed.events.keys()])]
+    .filter((eventId) => getResumedState(context, eventId)?.checkedOn !== today)
+    .flatMap((eventId) => getPreviousState(context, eventId) ?? [])
+    .filter((state) => isEventDue(state, today, lastEventId));
+}
+
+async function readAndStageEvent(
+  context: CrawlContext,
+  eventId: number,
+  isRequested: boolean,
+): Promise<void> {
+  const { client, today } = context;
+  const event = await openEvent(client, eventId);
+  const previous = getPreviousState(context, eventId);
+  if (event) {
+    const results = await readEventResults(
+      event,
+      today,
+      !isRequested && canSampleCategories(previous, today),
+    );
+    await stageEvent(context, createEventState(eventId, previous, results, today), results.records);
+    return;
+  }
+  if (isRequested || previous?.status !== "unused") {
+    await context.reject({
+      location: `Event ${eventId}`,
+      cause: "the site has no event with this number",
+    });
+  }
+  await stageEventStatus(context, eventId, "unused");
+}
+
+/** Stages the new or requested events, and the known ones whose results may still change. */
+export async function stageEvents(
+  context: CrawlContext,
+  { eventIds: requestedIds, fromEventId }: EventSelection,
+): Promise<void> {
+  const newIds = requestedIds ?? (await searchEvents(context, fromEventId));
+  // Checking unused numbers again is part of the search, which `requestedIds` replaces.
+  const dueStates = getDueStates(context).filter(
+    ({ status }) => !requestedIds || status !== "unused",
+  );
+  const eventIds = [...new Set([...dueStates.map((state) => state.eventId), ...newIds])];
+
+  const resumedResults = [...context.resumed.events.values()].filter((state) => state.resultsHash);
+  const tracker = new SkipTracker(context, "events", resumedResults.length);
+  for (const [index, eventId] of eventIds.entries()) {
+    const isRequested = requestedIds?.includes(eventId) ?? false;
+    await tracker.runTask(
+      createEventTask(context, eventId, () => readAndStageEvent(context, eventId, isRequested)),
+    );
+    context.reportProgress({
+      phase: "Events",
+      completedCount: index + 1,
+      totalCount: eventIds.length,
+    });
+  }
+  tracker.assertFewSkipped();
+}
