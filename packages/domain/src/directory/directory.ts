@@ -2,6 +2,7 @@ import type { AbsoluteRankingEntry } from "../athletes/absolute-ranking";
 import type { AthleteRow } from "../athletes/athlete";
 import type { Gender } from "../athletes/categories";
 import type { Club } from "../athletes/club";
+import { ClubIndex } from "../clubs/club-index";
 import { decodeAbsoluteRanking, decodeAthlete, type DirectoryPayload } from "./directory-payload";
 import { createRankCounter } from "./rank-counter";
 import { RankedLists } from "./ranked-lists";
@@ -22,6 +23,7 @@ export interface Directory {
   rankedLists: RankedLists;
   /** Its athlete indexes are indexes into `athletes`. */
   searchIndex: SearchIndex;
+  clubIndex: ClubIndex;
 }
 
 const BATCH_SIZE = 1500;
@@ -49,6 +51,7 @@ export async function buildDirectory(
   const activeAthletes: Record<Gender, AthleteRow[]> = { M: [], F: [] };
   const rankCounters = { M: createRankCounter(), F: createRankCounter() };
   const searchIndex = new SearchIndex();
+  const clubIndex = new ClubIndex();
 
   for (let index = 0; index < payload.athletes.id.length; index += 1) {
     if (index % BATCH_SIZE === 0) await yieldToEventLoop();
@@ -56,6 +59,7 @@ export async function buildDirectory(
     athletes.push(athlete);
     athletesById.set(athlete.id, athlete);
     searchIndex.addAthlete(athlete);
+    clubIndex.addAthlete(athlete);
     if (athlete.active) {
       athlete.nationalRank = rankCounters[athlete.gender](athlete.rating);
       activeAthletes[athlete.gender].push(athlete);
@@ -77,6 +81,7 @@ export async function buildDirectory(
     absoluteRankingsByAthleteId: groupByAthleteId(absoluteRankings),
     rankedLists: new RankedLists(activeAthletes),
     searchIndex,
+    clubIndex,
   };
 }
 

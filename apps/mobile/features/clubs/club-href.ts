@@ -1,0 +1,3 @@
+export function getClubHref(clubId: string): string {
+  return `/clubs/${encodeURIComponent(clubId)}`;
+}

@@ -1,0 +1,25 @@
+import type { Directory } from "../directory/directory";
+import type { RankedListFilter } from "../directory/ranked-lists";
+
+export interface StandingLocationQuery extends RankedListFilter {
+  athleteId: string;
+}
+
+export interface StandingLocation {
+  /** The row's offset in the list. Ties share a position, so it can exceed `position` by thousands. */
+  index: number;
+  position: number;
+}
+
+/** Returns null when the athlete is not in the list that `query` selects. */
+export function findStandingLocation(
+  directory: Directory,
+  query: StandingLocationQuery,
+): StandingLocation | null {
+  const athlete = directory.athletesById.get(query.athleteId);
+  if (!athlete) return null;
+  const { athletes, positions } = directory.rankedLists.getList(query);
+  const index = athletes.indexOf(athlete);
+  const position = positions[index];
+  return position === undefined ? null : { index, position };
+}
