@@ -40,11 +40,8 @@ function createEventState(
     return { ...state, changedOn: today };
   // With nothing to compare, the last match dates the results, so an old event settles at once.
   const matchDates = records.flatMap((record) => (record.kind === "match" ? [record.date] : []));
-  const lastMatchDate = matchDates
-    .filter((date) => date <= today)
-    .sort()
-    .at(-1);
-  return { ...state, changedOn: lastMatchDate ?? today };
+  const lastMatchDate = matchDates.sort().at(-1) ?? today;
+  return { ...state, changedOn: lastMatchDate < today ? lastMatchDate : today };
 }
 
 function getDueStates(context: CrawlContext): EventState[] {

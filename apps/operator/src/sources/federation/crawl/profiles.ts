@@ -1,4 +1,5 @@
 import type { ImportRecord } from "../../../import/records";
+import { isWalkover } from "../matches/walkover";
 import type { ProfilePage } from "../parsers/profile-page";
 import { readProfile, type ListedAthlete } from "../site/profile-reader";
 import type { CrawlContext } from "./crawl-context";
@@ -9,7 +10,10 @@ function createProfileRecords(
   athleteId: number,
   profile: ProfilePage,
 ): ImportRecord[] {
-  const { name, state, events, matches, unreadableRows } = profile;
+  const { name, state, events, unreadableRows } = profile;
+  const matches = profile.matches.map((match) =>
+    isWalkover(match) ? { ...match, sets: [] } : match,
+  );
   const rejections = unreadableRows.map((row): ImportRecord => ({
     kind: "rejection",
     location: `${location}, ${row}`,

@@ -1,39 +1,38 @@
 import { getWinnerSide, type Score, type SetPoints, type Side } from "@set-a-set/domain";
-import type { CardSide, ResultCard } from "../parsers/event-replies";
+import type { ResultCard } from "../parsers/event-replies";
+import { isWalkover } from "./walkover";
 
 export interface CardScore extends Score {
   winnerSide: Side | null;
 }
 
-function getScoreCells(side: CardSide): string[] {
-  return [side.setsWon, ...side.points];
-}
-
-function hasScored(side: CardSide): boolean {
-  return getScoreCells(side).some((cell) => Number(cell) !== 0);
-}
-
-function getPlayedSets({ sideA, sideB }: ResultCard): SetPoints[] {
-  return sideA.points.flatMap((cellA, index) => {
-    const cellB = sideB.points[index];
-    if (!cellA || !cellB) return [];
-    const set = { pointsA: Number(cellA), pointsB: Number(cellB) };
-    return set.pointsA + set.pointsB > 0 ? [set] : [];
-  });
+function getScoreCells({ sideA, sideB }: ResultCard): string[] {
+  return [sideA.setsWon, sideB.setsWon, ...sideA.points, ...sideB.points];
 }
 
 /** A card whose score cells are all empty or 0 has not been played. */
 export function hasScore(card: ResultCard): boolean {
-  return hasScored(card.sideA) || hasScored(card.sideB);
+  return getScoreCells(card).some((cell) => Number(cell) !== 0);
 }
 
 /** Returns null when a score cell is neither empty nor a number. */
 export function parseCardScore(card: ResultCard): CardScore | null {
-  const cells = [card.sideA, card.sideB].flatMap(getScoreCells);
-  if (!cells.every((cell) => /^\d*$/.test(cell))) return null;
-  const setCounts = { setsA: Number(card.sideA.setsWon), setsB: Number(card.sideB.setsWon) };
-  const winnerSide = getWinnerSide(setCounts);
-  // The site has no mark for a walkover: it publishes 11-0 sets.
-  const walkover = winnerSide !== null && !hasScored(winnerSide === "A" ? card.sideB : card.sideA);
-  return { ...setCounts, winnerSide, walkover, sets: walkover ? [] : getPlayedSets(card) };
+  if (!getScoreCells(card).every((cell) => /^\d*$/.test(cell))) return null;
+  const { sideA, sideB } = card;
+  const setCounts = { setsA: Number(sideA.setsWon), setsB: Number(sideB.setsWon) };
+  const allSets = sideA.points.map((cell, index): SetPoints => ({
+    pointsA: Number(cell),
+    pointsB: Number(sideB.points[index]),
+  }));
+  const playedSets = allSets.filter((set, index) => {
+    const hasBothCells = sideA.points[index] !== "" && sideB.points[index] !== "";
+    return hasBothCells && set.pointsA + set.pointsB > 0;
+  });
+  const walkover = isWalkover({ ...setCounts, sets: allSets });
+  return {
+    ...setCounts,
+    winnerSide: getWinnerSide(setCounts),
+    walkover,
+    sets: walkover ? [] : playedSets,
+  };
 }
