@@ -7,3 +7,5 @@ export { default as search } from "./search.json";
 export { default as matches } from "./matches.json";
 export { default as settings } from "./settings.json";
 export { default as offline } from "./offline.json";
+export { default as graph } from "./graph.json";
+export { default as share } from "./share.json";

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OfflineBanner } from "./offline-banner";
 import { PageHead } from "./page-head";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
+import { WriteFailureBanner } from "./write-failure-banner";
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The browser tab's title, when it differs from `title`. */
@@ -31,6 +32,7 @@ export function Screen({ title, pageTitle = title, actions, children }: ScreenPr
           <ScreenHeader title={title} actions={actions} />
         </Column>
         <OfflineBanner />
+        <WriteFailureBanner />
         {children}
       </YStack>
     </KeyboardAvoidingView>

@@ -1,19 +1,14 @@
 import type { Directory, LatestSync } from "@set-a-set/domain";
 import { QueryClient } from "@tanstack/react-query";
-import { LIST_KEY_PREFIX } from "./directory/directory-queries";
+import { removeNotFoundCopies, removeOutdatedCopies } from "./copy-removal";
 import { LocalDirectory } from "./directory/local-directory";
 import { HistoryDownloader } from "./histories/history-downloader";
 import { ApiRequester, type ApiRequesterOptions } from "./http/api-requester";
 import { createConnectivityStore } from "./http/connectivity";
 import { CopyPersister } from "./queries/copy-persister";
-import { directoryPayloadQuery, HISTORY_KEY_PREFIX, latestSyncQuery } from "./queries/definitions";
+import { directoryPayloadQuery, getHistoryAthleteId, latestSyncQuery } from "./queries/definitions";
 import { SavedQueries } from "./queries/saved-queries";
-import {
-  CACHE_ENTRIES_KEY,
-  getQueryKey,
-  SAVED_QUERIES_KEY,
-  type CopyStamp,
-} from "./queries/saved-query";
+import { CACHE_ENTRIES_KEY, getQueryKey } from "./queries/saved-query";
 import { CacheStore } from "./storage/cache-store";
 import type { KeyValueStorage } from "./storage/key-value-storage";
 import { Synchronizer } from "./synchronizer";
@@ -27,6 +22,7 @@ export interface DataClientOptions extends ApiRequesterOptions {
 }
 
 const MEMORY_RETENTION_MS = 10 * 60 * 1000;
+const PRIORITY = { viewed: 0, downloading: 1, directory: 2, pinned: 3 };
 
 function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -75,7 +71,7 @@ export class DataClient {
       persister,
       now,
       requester: new ApiRequester(options, connectivity),
-      onNotFound: ({ key, athleteId }) => void this.removeCopies(key, athleteId),
+      onNotFound: ({ key, athleteId }) => this.handleNotFound(key, athleteId),
     });
     const directory = new LocalDirectory({
       queries,
@@ -100,48 +96,20 @@ export class DataClient {
     });
   }
 
-  /** Removes every saved copy from storage and from memory. Open screens load theirs again. */
-  async clearCache(): Promise<void> {
-    await this.directory.restoreDirectory();
-    await this.cacheStore.removeEntries(() => true);
-    void this.queryClient.resetQueries({
-      queryKey: SAVED_QUERIES_KEY,
-      predicate: ({ queryKey }) => queryKey[1] !== latestSyncQuery.key,
-    });
-    this.directory.clearDirectory();
-  }
-
   private getEvictionPriority(key: string): number {
-    const isHistory = key.startsWith(HISTORY_KEY_PREFIX);
-    if (isHistory && this.synchronizer.isPinned(key.slice(HISTORY_KEY_PREFIX.length))) return 3;
-    if (key === directoryPayloadQuery.key || key === latestSyncQuery.key) return 2;
-    return this.histories.isDownloading(key) ? 1 : 0;
+    const athleteId = getHistoryAthleteId(key);
+    if (athleteId !== undefined && this.synchronizer.isPinned(athleteId)) return PRIORITY.pinned;
+    if (key === directoryPayloadQuery.key || key === latestSyncQuery.key) return PRIORITY.directory;
+    return this.histories.isDownloading(key) ? PRIORITY.downloading : PRIORITY.viewed;
   }
 
-  /** Handles the API's 404 for `key`. A storage error must not keep the other copies alive. */
-  private async removeCopies(key: string, athleteId: string | undefined): Promise<void> {
-    const removals = [this.cacheStore.removeEntries((entry) => entry.key === key)];
-    if (athleteId !== undefined) {
-      this.options.onAthleteNotFound?.(athleteId);
-      removals.push(this.directory.removeAthlete(athleteId), this.removeLists());
-    }
-    await Promise.allSettled(removals);
+  private handleNotFound(key: string, athleteId: string | undefined): void {
+    if (athleteId !== undefined) this.options.onAthleteNotFound?.(athleteId);
+    void removeNotFoundCopies(this, key, athleteId);
   }
 
   private handleDirectoryDownload(directory: Directory): void {
     this.options.onDirectoryDownload?.(directory);
-    this.removeLists(directory.dataVersion).catch(() => undefined);
-  }
-
-  /** Any saved list can name a withdrawn athlete, unless it has `currentVersion`. */
-  private removeLists(currentVersion?: string): Promise<void> {
-    const isOutdatedList = (key: string, stamp?: Partial<CopyStamp>): boolean =>
-      key.startsWith(LIST_KEY_PREFIX) && stamp?.dataVersion !== currentVersion;
-    this.queryClient.removeQueries({
-      type: "inactive",
-      predicate: ({ queryKey }) =>
-        isOutdatedList(String(queryKey[1]), this.queryClient.getQueryData(queryKey)),
-    });
-    return this.cacheStore.removeEntries((entry) => isOutdatedList(entry.key, entry));
+    void removeOutdatedCopies(this, directory);
   }
 }

@@ -4,7 +4,3 @@ export interface TextFile {
   mimeType: string;
   text: string;
 }
-
-export type PickedTextFile =
-  | { status: "picked"; text: string }
-  | { status: "cancelled" | "too-large" };

@@ -23,24 +23,30 @@ const FALLBACK_KEY_SUFFIX = "+";
 
 export interface StoredRecords {
   records: UserRecords;
-  /** Keys whose values are damaged, or were written by a newer release. */
-  unreadableKeys: ReadonlySet<string>;
+  /** Every key in use, also by values that are damaged or were written by a newer release. */
+  usedKeys: ReadonlySet<string>;
+  /** The key from which each record was read, by its key without the fallback suffix. */
+  sourceKeys: ReadonlyMap<string, string>;
 }
 
 export async function readRecords(storage: KeyValueStorage): Promise<StoredRecords> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(RECORD_KEY_PREFIX));
-  const pairs = await storage.multiGet(keys);
-  const unreadableKeys = new Set<string>();
+  // Sorted, so that a fallback key, which was written later, overrides the key before it.
+  const pairs = await storage.multiGet(keys.sort());
+  const sourceKeys = new Map<string, string>();
 
   function parseValues<Data>(keyPrefix: string, dataSchema: v.GenericSchema<Data>): Data[] {
     const envelopeSchema = v.object({ version: v.literal(FORMAT_VERSION), data: dataSchema });
     const schema = v.pipe(v.string(), v.parseJson(), envelopeSchema);
-    return pairs.flatMap(([key, value]) => {
-      if (!key.startsWith(keyPrefix) || value === null) return [];
+    const dataByBaseKey = new Map<string, Data>();
+    for (const [key, value] of pairs.filter(([key]) => key.startsWith(keyPrefix))) {
       const result = v.safeParse(schema, value);
-      if (!result.success) unreadableKeys.add(key);
-      return result.success ? [result.output.data] : [];
-    });
+      if (!result.success) continue;
+      const baseKey = key.replaceAll(FALLBACK_KEY_SUFFIX, "");
+      dataByBaseKey.set(baseKey, result.output.data);
+      sourceKeys.set(baseKey, key);
+    }
+    return [...dataByBaseKey.values()];
   }
 
   const records = {
@@ -50,14 +56,15 @@ export async function readRecords(storage: KeyValueStorage): Promise<StoredRecor
     prefs: parseValues(PREFS_KEY, prefsSchema)[0] ?? EMPTY_RECORDS.prefs,
     groupSheet: parseValues(GROUP_SHEET_KEY, groupSheetSchema)[0] ?? EMPTY_RECORDS.groupSheet,
   };
-  return { records, unreadableKeys };
+  return { records, usedKeys: new Set(keys), sourceKeys };
 }
 
-function serializeRecords({ records, unreadableKeys }: StoredRecords): Map<string, string> {
+function serializeRecords({ records, usedKeys, sourceKeys }: StoredRecords): Map<string, string> {
   const values = new Map<string, string>();
-  function addValue(preferredKey: string, data: object): void {
-    let key = preferredKey;
-    while (unreadableKeys.has(key)) key += FALLBACK_KEY_SUFFIX;
+  function addValue(baseKey: string, data: object): void {
+    let freeKey = baseKey;
+    while (usedKeys.has(freeKey)) freeKey += FALLBACK_KEY_SUFFIX;
+    const key = sourceKeys.get(baseKey) ?? freeKey;
     values.set(key, JSON.stringify({ version: FORMAT_VERSION, data }));
   }
 

@@ -4,6 +4,8 @@ import * as v from "valibot";
 export const MAX_FOLLOW_COUNT = 50;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_GROUP_OPPONENT_COUNT = 5;
+export const THEME_CHOICES = ["system", "light", "dark"] as const;
+export const LANGUAGE_CHOICES = ["system", "en", "pt-BR"] as const;
 
 const athleteIdSchema = v.pipe(v.string(), v.digits());
 /** Null once the API has reported the athlete as withdrawn. */
@@ -27,8 +29,8 @@ export const noteSchema = v.object({
 export const meSchema = v.object({ athleteId: athleteIdSchema, name: athleteNameSchema });
 
 export const prefsSchema = v.object({
-  theme: v.picklist(["system", "light", "dark"]),
-  language: v.picklist(["system", "en", "pt-BR"]),
+  theme: v.picklist(THEME_CHOICES),
+  language: v.picklist(LANGUAGE_CHOICES),
   /** The end of the newest successful import that this device has seen. */
   lastSyncSeen: v.nullable(v.string()),
 });

@@ -1,7 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useStore } from "zustand";
-import { directoryPayloadQuery, HISTORY_KEY_PREFIX, latestSyncQuery } from "../queries/definitions";
+import { removeAllCopies } from "../copy-removal";
+import {
+  directoryPayloadQuery,
+  getHistoryAthleteId,
+  latestSyncQuery,
+} from "../queries/definitions";
 import { CACHE_ENTRIES_KEY } from "../queries/saved-query";
 import { sumSizes, type CacheEntryInfo } from "../storage/cache-layout";
 import { useDataClient } from "./client-context";
@@ -20,19 +25,22 @@ export interface CacheUsage {
   totalSize: number;
 }
 
-/** The stored entries, kept current. Undefined until storage has been read. */
-export function useCacheEntries(): CacheEntryInfo[] | undefined {
+/** The stored entries, kept current. Empty until storage has been read. */
+export function useCacheEntries(): CacheEntryInfo[] {
   const { cacheStore } = useDataClient();
-  return useQuery({ queryKey: CACHE_ENTRIES_KEY, queryFn: () => cacheStore.listEntries() }).data;
+  const { data } = useQuery({
+    queryKey: CACHE_ENTRIES_KEY,
+    queryFn: () => cacheStore.listEntries(),
+  });
+  return data ?? [];
 }
 
-export function useCacheUsage(): CacheUsage | undefined {
+export function useCacheUsage(): CacheUsage {
   const directory = useStore(useDataClient().directory.store, (state) => state.directory);
-  const entries = useCacheEntries()?.filter(({ key }) => key !== latestSyncQuery.key);
-  if (!entries) return undefined;
+  const entries = useCacheEntries().filter(({ key }) => key !== latestSyncQuery.key);
 
   const directories = entries.filter(({ key }) => key === directoryPayloadQuery.key);
-  const histories = entries.filter(({ key }) => key.startsWith(HISTORY_KEY_PREFIX));
+  const histories = entries.filter(({ key }) => getHistoryAthleteId(key) !== undefined);
   const others = entries.filter(
     (entry) => !directories.includes(entry) && !histories.includes(entry),
   );
@@ -47,5 +55,5 @@ export function useCacheUsage(): CacheUsage | undefined {
 /** Returns a function that removes every saved copy, and rejects when storage does. */
 export function useClearCache(): () => Promise<void> {
   const client = useDataClient();
-  return useCallback(() => client.clearCache(), [client]);
+  return useCallback(() => removeAllCopies(client), [client]);
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { DownloadOutcome } from "../histories/history-downloader";
-import { HISTORY_KEY_PREFIX } from "../queries/definitions";
+import { getHistoryAthleteId } from "../queries/definitions";
 import { useDataClient } from "./client-context";
 import { useCacheEntries } from "./use-cache-usage";
 
@@ -29,10 +29,8 @@ export function useHistoryDownload(athleteIds: readonly string[]): HistoryDownlo
   const listKey = athleteIds.join();
 
   const dataVersion = client.queries.getDataVersion();
-  const savedVersions = new Map(useCacheEntries()?.map((entry) => [entry.key, entry.dataVersion]));
-  const savedIds = athleteIds.filter(
-    (athleteId) => savedVersions.get(HISTORY_KEY_PREFIX + athleteId) === dataVersion,
-  );
+  const currentEntries = useCacheEntries().filter((entry) => entry.dataVersion === dataVersion);
+  const savedIds = new Set(currentEntries.map(({ key }) => getHistoryAthleteId(key)));
 
   async function startDownload(): Promise<void> {
     const controller = new AbortController();
@@ -54,7 +52,7 @@ export function useHistoryDownload(athleteIds: readonly string[]): HistoryDownlo
   }
 
   return {
-    savedCount: savedIds.length,
+    savedCount: athleteIds.filter((athleteId) => savedIds.has(athleteId)).length,
     progress: running,
     outcome: finished?.listKey === listKey ? finished.outcome : null,
     startDownload,

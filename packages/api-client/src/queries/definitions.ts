@@ -2,7 +2,7 @@ import type { AthleteHistory, DirectoryPayload, LatestSync } from "@set-a-set/do
 import type { SavedQuery } from "./saved-query";
 import { directoryPayloadSchema, historySchema, latestSyncSchema } from "./schemas";
 
-export const HISTORY_KEY_PREFIX = "history:";
+const HISTORY_KEY_PREFIX = "history:";
 
 export const latestSyncQuery: SavedQuery<LatestSync | null> = {
   key: "sync",
@@ -17,6 +17,11 @@ export const directoryPayloadQuery: SavedQuery<DirectoryPayload> = {
   send: (api) => api.directory.$get(),
   bodyTimeoutMs: 120_000,
 };
+
+/** Returns the athlete whose history is saved under `key`, or undefined for any other key. */
+export function getHistoryAthleteId(key: string): string | undefined {
+  return key.startsWith(HISTORY_KEY_PREFIX) ? key.slice(HISTORY_KEY_PREFIX.length) : undefined;
+}
 
 export function createHistoryQuery(athleteId: string): SavedQuery<AthleteHistory> {
   return {

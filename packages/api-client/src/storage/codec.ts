@@ -64,6 +64,7 @@ export async function encodeValue(value: unknown): Promise<string> {
 
 /** Rejects when `text` is not an output of `encodeValue`. */
 export async function decodeValue(text: string): Promise<unknown> {
+  await yieldToEventLoop();
   const [rootLine = "", ...segmentLines] = text.split("\n");
   const segments: unknown[] = [];
   for (const line of segmentLines) {

@@ -1,0 +1,63 @@
+import { useHistoryDownload } from "@set-a-set/api-client";
+import { Button, Icon, MIN_TARGET_SIZE, ProgressBar, Text, XStack, YStack } from "@set-a-set/ui";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Download from "lucide-react-native/icons/download";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+export const MAX_OFFLINE_ATHLETE_COUNT = 200;
+
+/** Saves the histories of `athleteIds`. Renders nothing for an empty list or one over the limit. */
+export function SaveForOffline({ athleteIds }: { athleteIds: readonly string[] }): ReactNode {
+  const isWithinLimit = athleteIds.length > 0 && athleteIds.length <= MAX_OFFLINE_ATHLETE_COUNT;
+  const { t } = useTranslation(["offline", "common"]);
+  const download = useHistoryDownload(isWithinLimit ? athleteIds : []);
+  const { progress, outcome, savedCount } = download;
+
+  if (progress) {
+    const { completedCount, totalCount } = progress;
+    return (
+      <XStack alignItems="center" gap="$3" minWidth={220} flexGrow={1}>
+        <YStack flex={1} gap="$1">
+          <Text variant="caption" muted numeric>
+            {t("download.progress", { completedCount, totalCount })}
+          </Text>
+          <ProgressBar label={t("download.saving")} fraction={completedCount / totalCount} />
+        </YStack>
+        <Button
+          variant="plain"
+          label={t("common:actions.cancel")}
+          onPress={download.cancelDownload}
+        />
+      </XStack>
+    );
+  }
+  if (!isWithinLimit) return null;
+
+  if (savedCount === athleteIds.length) {
+    return (
+      <XStack role="status" minHeight={MIN_TARGET_SIZE} alignItems="center" gap="$2">
+        <Icon icon={CircleCheck} color="win" size={18} />
+        <Text strong color="$win" flexShrink={1}>
+          {t("download.saved")}
+        </Text>
+      </XStack>
+    );
+  }
+
+  return (
+    <YStack alignItems="flex-start" flexShrink={1}>
+      <Button
+        variant="plain"
+        icon={Download}
+        label={t("download.start")}
+        onPress={() => void download.startDownload()}
+      />
+      {(outcome === "request-failed" || outcome === "storage-full") && (
+        <Text role="alert" variant="small" color="$loss">
+          {t(`download.${outcome}`, { savedCount, totalCount: athleteIds.length })}
+        </Text>
+      )}
+    </YStack>
+  );
+}
