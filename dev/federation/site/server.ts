@@ -1,6 +1,6 @@
 import { createServer } from "node:http";
 import { getRequestListener } from "@hono/node-server";
-import { getLoopbackOrigin, startServer, stopServer } from "../../http-server";
+import { getLoopbackOrigin, startListening, stopListening } from "../../http-server";
 import type { WorldOptions } from "../world/create-world";
 import { FederationSite } from "./federation-site";
 
@@ -19,6 +19,6 @@ export async function startFederationSite(
     overrideGlobalObjects: false,
   });
   const server = createServer((request, response) => void listener(request, response));
-  const origin = getLoopbackOrigin(await startServer(server, port));
-  return Object.assign(site, { origin, close: () => stopServer(server) });
+  const origin = getLoopbackOrigin(await startListening(server, port));
+  return Object.assign(site, { origin, close: () => stopListening(server) });
 }
