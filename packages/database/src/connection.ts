@@ -11,8 +11,10 @@ export function createPool(config: PoolConfig): Pool {
   // Counts and `play_order` stay below 2^53.
   typeParsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({ ...config, types: typeParsers });
-  // The pool discards an idle client that fails; without a listener, the event ends the process.
+  // A lost connection emits "error" on the pool when idle and on the client when checked out.
+  // The pool discards the client; without a listener, the event would end the process.
   pool.on("error", () => undefined);
+  pool.on("connect", (client) => client.on("error", () => undefined));
   return pool;
 }
 

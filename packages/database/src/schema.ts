@@ -8,6 +8,7 @@ import type {
   SyncRun,
 } from "@set-a-set/domain";
 import type { Generated } from "kysely";
+import type { ImportSchema } from "./import-schema";
 
 export interface ClubTable {
   id: string;
@@ -56,6 +57,9 @@ export interface MatchTable {
   phase: string | null;
   athlete_a_id: number | null;
   athlete_b_id: number | null;
+  /** The number that an event gave for someone on no list. Never served; it links and hides. */
+  unlisted_id_a: number | null;
+  unlisted_id_b: number | null;
   /** The name as published; readers prefer the athlete's own row when the side has an id. */
   name_a: string | null;
   name_b: string | null;
@@ -106,7 +110,7 @@ export interface DataVersionTable {
   version: string;
 }
 
-export interface Schema {
+export interface Schema extends ImportSchema {
   clubs: ClubTable;
   athletes: AthleteTable;
   hidden_athletes: HiddenAthleteTable;

@@ -59,6 +59,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       phase text,
       athlete_a_id integer references athletes,
       athlete_b_id integer references athletes,
+      unlisted_id_a integer,
+      unlisted_id_b integer,
       name_a text,
       name_b text,
       winner_side text check (winner_side in ('A', 'B')),

@@ -1,0 +1,95 @@
+import { sql } from "kysely";
+import { ANONYMOUS_ID_PREFIX, anonymizeMatchId } from "../../hiding/anonymous-match-id";
+import { foldWords } from "../names";
+import { executeStatement, hasRows, type PublishContext, type Sql } from "../publish-context";
+import { deriveCompetitionId } from "./competitions";
+import { SIDES } from "./side-columns";
+
+const DERIVED_ID_PREFIX = sql.lit("csv-");
+const HAS_DERIVED_ID = sql`id like ${DERIVED_ID_PREFIX} || '%'`;
+
+/** Describes a match by its date, phase, athletes and sets, whichever side each athlete is on. */
+function describeMatch(alias: string): Sql {
+  const sides = sql.join(
+    SIDES.map((side) => {
+      const name = foldWords(sql.id(alias, side.name));
+      const athlete = sql`coalesce(${sql.id(alias, side.athleteId)}::text, ${name})`;
+      return sql`concat(${athlete}, ${sql.id(alias, side.points)}) collate "C"`;
+    }),
+  );
+  const date = sql`to_char(${sql.id(alias, "date")}, 'YYYY-MM-DD')`;
+  const phase = foldWords(sql.id(alias, "phase"));
+  return sql`concat_ws('|', ${date}, ${phase}, least(${sides}), greatest(${sides}))`;
+}
+
+const HAS_SAME_CONTENT = sql`${describeMatch("stored")} = ${describeMatch("staged")}`;
+
+const ANONYMIZED_COMPETITIONS = sql`
+  select competition_id from staged_matches where starts_with(id, ${ANONYMOUS_ID_PREFIX})
+`;
+
+/** An export of this database names a hidden athlete's matches by hashed ids. */
+const RESTORE_ANONYMIZED_IDS = sql`
+  update staged_matches as staged set id = stored.id
+  from matches as stored
+  where staged.id = ${anonymizeMatchId(sql`stored.id`)}
+    and stored.competition_id in (${ANONYMIZED_COMPETITIONS})
+`;
+
+/** A match first imported without an id takes the id under which it now arrives. */
+const REPLACE_DERIVED_IDS = sql`
+  with unidentified as materialized (
+    select * from matches as stored
+    where ${HAS_DERIVED_ID}
+      and not exists (select from staged_matches where id = stored.id)
+  ), arriving as materialized (
+    select * from staged_matches as staged
+    where id is not null and date in (select date from unidentified)
+      and not exists (select from matches where id = staged.id)
+  )
+  update matches set id = replacement.new_id
+  from (
+    select distinct on (staged.id) staged.id as new_id, stored.id as old_id
+    from arriving as staged join unidentified as stored on ${HAS_SAME_CONTENT}
+    where stored.competition_id in (
+      staged.competition_id, ${deriveCompetitionId(sql`staged.competition_name`, sql`staged.date`)}
+    )
+  ) as replacement
+  where matches.id = replacement.old_id
+`;
+
+/** A row with no id is the stored match with the same content, else a new match. */
+const FILL_MISSING_IDS = sql`
+  with unidentified as materialized (
+    select row_order, competition_id, ${describeMatch("staged")} as content
+    from staged_matches as staged where id is null
+  ), known as materialized (
+    select competition_id, content, min(id) as id
+    from (
+      select id, competition_id, ${describeMatch("stored")} as content from matches as stored
+      where competition_id in (select competition_id from unidentified)
+      union all
+      select id, competition_id, ${describeMatch("staged")} from staged_matches as staged
+      where id is not null and competition_id in (select competition_id from unidentified)
+    ) as identified
+    group by competition_id, content
+  )
+  update staged_matches as staged
+  set id = coalesce(known.id, ${DERIVED_ID_PREFIX} || left(md5(staged.competition_id || content), 20))
+  from unidentified left join known using (competition_id, content)
+  where unidentified.row_order = staged.row_order
+`;
+
+/** Gives every staged match the id of the stored match that it repeats, or a new one. */
+export async function resolveMatchIds(context: PublishContext): Promise<void> {
+  if (await hasRows(context, ANONYMIZED_COMPETITIONS)) {
+    await executeStatement(context, RESTORE_ANONYMIZED_IDS);
+  }
+  if (await hasRows(context, sql`select from matches where ${HAS_DERIVED_ID}`)) {
+    await executeStatement(context, REPLACE_DERIVED_IDS);
+  }
+  if (await hasRows(context, sql`select from staged_matches where id is null`)) {
+    await executeStatement(context, FILL_MISSING_IDS);
+    await executeStatement(context, sql`analyze staged_matches (id)`);
+  }
+}

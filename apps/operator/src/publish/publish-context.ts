@@ -1,0 +1,30 @@
+import type { Database } from "@set-a-set/database";
+import type { CalendarDay } from "@set-a-set/domain";
+import { sql, type RawBuilder } from "kysely";
+import type { Progress, SourceName } from "../import/source";
+
+export type Sql = RawBuilder<unknown>;
+
+export interface PublishContext {
+  transaction: Database;
+  runId: number;
+  sourceName: SourceName;
+  now: Date;
+  /** The Monday of the week in which the run started. */
+  weekStart: CalendarDay;
+  acceptVanished: boolean;
+  signal: AbortSignal;
+  reportProgress: (progress: Progress) => void;
+}
+
+/** Runs `statement` in the publishing transaction and returns the number of rows that it wrote. */
+export async function executeStatement(context: PublishContext, statement: Sql): Promise<number> {
+  context.signal.throwIfAborted();
+  const { numAffectedRows = 0n } = await statement.execute(context.transaction);
+  return Number(numAffectedRows);
+}
+
+export async function hasRows({ transaction }: PublishContext, query: Sql): Promise<boolean> {
+  const { rows } = await sql`select 1 where exists (${query})`.execute(transaction);
+  return rows.length > 0;
+}

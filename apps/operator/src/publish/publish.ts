@@ -1,0 +1,82 @@
+import { sql } from "kysely";
+import { analyzeStaging } from "../staging/staging-tables";
+import { publishAbsoluteRankings } from "./absolute-rankings";
+import { publishAthletes } from "./athletes";
+import { publishClubs } from "./clubs";
+import { replaceDataVersion } from "./data-version";
+import { deactivateVanishedAthletes, recordListedAthletes } from "./listed-athletes";
+import {
+  publishCompetitions,
+  resolveCompetitionIds,
+  updateCompetitionDates,
+} from "./matches/competitions";
+import {
+  completeNamesFromEvents,
+  linkNewlyListedAthletes,
+  verifyStagedAthletes,
+} from "./matches/link-athletes";
+import { resolveMatchIds } from "./matches/match-identity";
+import { mergeMatches } from "./matches/merge-matches";
+import { fitProfileMatches } from "./profiles/profile-matches";
+import { backfillSnapshots } from "./profiles/rating-history";
+import { executeStatement, type PublishContext } from "./publish-context";
+import { rejectRepeatedRows } from "./reject-rows";
+import { publishSnapshots } from "./snapshots";
+import { updateMatchSummaries, updateRatingSummaries } from "./summaries";
+
+/** The number of rows that each step changed, by a label for the run's report. */
+export type ChangeCounts = Record<string, number>;
+
+/** Each statement runs once, so compiling it costs more than it saves. */
+const CONFIGURE_TRANSACTION = sql`set local jit = off; set local work_mem = '64MB'`;
+
+export function sumChangeCounts(counts: ChangeCounts): number {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
+}
+
+async function publishAthleteData(context: PublishContext): Promise<ChangeCounts> {
+  return {
+    "athletes deactivated": await deactivateVanishedAthletes(context),
+    "clubs changed": await publishClubs(context),
+    "athletes changed": await publishAthletes(context),
+    "snapshots changed": await publishSnapshots(context),
+    "snapshots backfilled": await backfillSnapshots(context),
+    "ranking entries changed": await publishAbsoluteRankings(context),
+  };
+}
+
+async function publishMatchData(context: PublishContext): Promise<ChangeCounts> {
+  await verifyStagedAthletes(context);
+  await resolveCompetitionIds(context);
+  await resolveMatchIds(context);
+  await rejectRepeatedRows(context, "staged_matches", ["id"], "match");
+  return {
+    "names completed": await completeNamesFromEvents(context),
+    "competitions changed": await publishCompetitions(context),
+    "match sides linked": await linkNewlyListedAthletes(context),
+    "matches changed": await mergeMatches(context),
+    "matches rated": await fitProfileMatches(context),
+  };
+}
+
+/** Merges the staging tables into the published ones, and returns the counts that are not zero. */
+export async function publishStagedRows(context: PublishContext): Promise<ChangeCounts> {
+  await executeStatement(context, CONFIGURE_TRANSACTION);
+  await analyzeStaging(context.transaction);
+
+  context.reportProgress({ phase: "Publishing athletes and ratings", completedCount: 0 });
+  const athleteCounts = await publishAthleteData(context);
+  if (sumChangeCounts(athleteCounts) > 0) await updateRatingSummaries(context);
+
+  context.reportProgress({ phase: "Publishing matches", completedCount: 0 });
+  const matchCounts = await publishMatchData(context);
+  if (sumChangeCounts(matchCounts) > 0) {
+    await updateCompetitionDates(context);
+    await updateMatchSummaries(context);
+  }
+  await recordListedAthletes(context);
+
+  const counts = { ...athleteCounts, ...matchCounts };
+  if (sumChangeCounts(counts) > 0) await replaceDataVersion(context.transaction);
+  return Object.fromEntries(Object.entries(counts).filter(([, count]) => count > 0));
+}
