@@ -1,0 +1,15 @@
+import { runProgram } from "./commands/program";
+
+const abortController = new AbortController();
+// `on`, not `once`: under `npm run`, one Ctrl-C arrives twice, from the terminal and from npm.
+process.on("SIGINT", () => abortController.abort());
+process.on("SIGTERM", () => abortController.abort());
+
+process.exitCode = await runProgram(process.argv.slice(2), {
+  env: process.env,
+  fetch,
+  getNow: () => new Date(),
+  stdout: process.stdout,
+  stderr: process.stderr,
+  signal: abortController.signal,
+});

@@ -1,0 +1,31 @@
+import type { CellType } from "./cell-types";
+import { unescapeCell } from "./formula-escape";
+
+/** Rejects one row; any other error fails the file. */
+export class InvalidRowError extends Error {}
+
+export class CsvRow {
+  constructor(
+    readonly location: string,
+    private readonly cells: readonly string[],
+    private readonly columnIndexes: ReadonlyMap<string, number>,
+  ) {}
+
+  /** Returns undefined if `column` is empty or the file does not have it. */
+  readOptional<Value>(column: string, type: CellType<Value>): Value | undefined {
+    const index = this.columnIndexes.get(column);
+    const text = index === undefined ? "" : unescapeCell(this.cells[index]?.trim() ?? "");
+    if (text === "") return undefined;
+    const value = type.parse(text);
+    if (value === undefined) {
+      throw new InvalidRowError(`${column} must be ${type.expected}, received "${text}"`);
+    }
+    return value;
+  }
+
+  readRequired<Value>(column: string, type: CellType<Value>): Value {
+    const value = this.readOptional(column, type);
+    if (value === undefined) throw new InvalidRowError(`${column} is empty`);
+    return value;
+  }
+}
