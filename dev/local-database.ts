@@ -40,6 +40,14 @@ export async function ensureDatabase(databaseName: string): Promise<string> {
   return getDatabaseUrl(databaseName);
 }
 
+/** Creates `databaseName` as a copy of `templateName`, which must have no open connection. */
+export async function copyDatabase(templateName: string, databaseName: string): Promise<string> {
+  await runOnServer((server) =>
+    sql`create database ${sql.id(databaseName)} template ${sql.id(templateName)}`.execute(server),
+  );
+  return getDatabaseUrl(databaseName);
+}
+
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runOnServer((server) =>
     sql`drop database if exists ${sql.id(databaseName)} with (force)`.execute(server),

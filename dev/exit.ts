@@ -1,0 +1,5 @@
+/** Prints only the message of `error`, which says what to do, and exits with status 1. */
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}
