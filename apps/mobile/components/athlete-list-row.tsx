@@ -11,26 +11,37 @@ interface AthleteListRowProps {
   athlete: AthleteRow;
   /** Replaces the avatar, for example with a position. */
   leading?: ReactNode;
+  /** Precedes the state and the club. */
+  detail?: string;
   /** Replaces the rating as the row's figure. */
   figure?: ReactNode;
   /** Replaces the category under the figure. */
   caption?: ReactNode;
   /** Replaces the link to the athlete's profile. */
   onPress?: () => void;
+  /** Makes the row a checkbox that `onPress` toggles. */
+  isChecked?: boolean;
 }
 
 export function AthleteListRow({
   athlete,
   leading,
+  detail,
   figure,
   caption,
   onPress,
+  isChecked,
 }: AthleteListRowProps): ReactNode {
   const { t } = useTranslation();
   const isMe = useMe()?.athleteId === athlete.id;
-  const details = joinDetails(isMe && t("athlete.me"), athlete.state, athlete.club?.name);
+  const details = joinDetails(isMe && t("athlete.me"), detail, athlete.state, athlete.club?.name);
   const row = (
-    <ListRow minHeight={60} onPress={onPress} backgroundColor={isMe ? "$accentSoft" : undefined}>
+    <ListRow
+      minHeight={60}
+      onPress={onPress}
+      backgroundColor={(isChecked ?? isMe) ? "$accentSoft" : undefined}
+      {...(isChecked !== undefined && { role: "checkbox", "aria-checked": isChecked })}
+    >
       {leading ?? <Avatar name={athlete.name} />}
       <YStack flex={1} gap="$0.5">
         <Text strong>{athlete.name}</Text>

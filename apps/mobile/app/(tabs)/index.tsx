@@ -1,1 +1,1 @@
-export { SearchScreen as default } from "@/features/search/search-screen";
+export { HomeScreen as default } from "@/features/home/home-screen";

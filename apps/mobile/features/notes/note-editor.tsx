@@ -12,13 +12,8 @@ import {
 
 const LENGTH_WARNING_THRESHOLD = MAX_NOTE_LENGTH - 200;
 
-interface NoteEditorProps {
-  athlete: NamedAthlete;
-  autoFocus?: boolean;
-}
-
 /** Stores the note on every keystroke, so there is no draft to lose when the screen or app closes. */
-export function NoteEditor({ athlete, autoFocus }: NoteEditorProps): ReactNode {
+export function NoteEditor({ athlete }: { athlete: NamedAthlete }): ReactNode {
   const { t } = useTranslation("notes", { keyPrefix: "editor" });
   const name = useDisplayName(athlete);
   const note = useNote(athlete.id);
@@ -54,7 +49,6 @@ export function NoteEditor({ athlete, autoFocus }: NoteEditorProps): ReactNode {
         placeholder={t("placeholder")}
         value={text}
         onChangeText={handleChangeText}
-        autoFocus={autoFocus}
         // A restore can join two notes into a longer one, which must not be truncated.
         maxLength={Math.max(MAX_NOTE_LENGTH, text.length)}
       />

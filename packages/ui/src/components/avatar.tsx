@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "tamagui";
 import { Text } from "./text";
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const [firstWord = "", ...otherWords] = name.split(" ");
   return (firstWord.charAt(0) + (otherWords.at(-1)?.charAt(0) ?? "")).toUpperCase();
 }

@@ -4,6 +4,7 @@ import { MAX_COLUMN_WIDTH } from "../theme/config";
 import { Text } from "./text";
 
 export { View, XStack, YStack };
+export type { ViewProps } from "tamagui";
 
 /** Centres its content on wide screens. */
 export const Column = styled(YStack, {

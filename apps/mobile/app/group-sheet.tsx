@@ -1,0 +1,1 @@
+export { GroupSheetScreen as default } from "@/features/group-sheet/group-sheet-screen";

@@ -1,0 +1,132 @@
+import { useRefreshScope } from "@set-a-set/api-client";
+import {
+  compareAthletes,
+  MIN_COMPARED_COUNT,
+  shortenPersonName,
+  type AthleteRow,
+} from "@set-a-set/domain";
+import { Button, CardsSkeleton, RowsCard, Text, YStack } from "@set-a-set/ui";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { MissingAthleteRow } from "@/components/missing-athlete-row";
+import { RemoveAthleteButton } from "@/components/remove-athlete-button";
+import { ResourceView } from "@/components/resource-view";
+import { RouteLink } from "@/components/route-link";
+import { Screen } from "@/components/screen";
+import { ScreenScroll } from "@/components/screen-scroll";
+import { RatingGraph } from "@/features/rating-graph/rating-graph";
+import { ShareButton } from "@/features/share/share-button";
+import type { NamedAthlete } from "@/lib/records";
+import { getCompareHref, getComparePickerHref, parseComparedIds } from "./compare-route";
+import { ComparedAthleteRow } from "./compared-athlete-row";
+import { FiguresSection } from "./figures-section";
+import { MeetingsSection } from "./meetings-section";
+import { useComparedAthletes } from "./use-compared-athletes";
+
+function joinNames(athletes: readonly AthleteRow[]): string {
+  return athletes.map(({ name }) => shortenPersonName(name)).join(", ");
+}
+
+function MissingHistoriesNotice({ athletes }: { athletes: readonly AthleteRow[] }): ReactNode {
+  const { t } = useTranslation(["compare", "common"]);
+  const refreshScope = useRefreshScope();
+  if (athletes.length === 0) return null;
+  return (
+    <YStack alignItems="flex-start">
+      <Text variant="small" muted>
+        {t("missingHistories", { names: joinNames(athletes) })}
+      </Text>
+      <Button
+        variant="plain"
+        label={t("common:actions.retry")}
+        onPress={() => void refreshScope()}
+      />
+    </YStack>
+  );
+}
+
+export function CompareScreen(): ReactNode {
+  const { t } = useTranslation("compare");
+  const athleteIds = parseComparedIds(useLocalSearchParams().athletes);
+  const { lookups, columns, histories, isLoading } = useComparedAthletes(athleteIds);
+  if (athleteIds.length < MIN_COMPARED_COUNT)
+    return <Redirect href={getComparePickerHref(athleteIds)} />;
+
+  const athletes = columns.map(({ athlete }) => athlete);
+  const unsavedAthletes = athletes.filter(
+    ({ id }) => !histories.some(({ athlete }) => athlete.id === id),
+  );
+  const { figureRows, meetingsRows } = compareAthletes(athletes, histories);
+  // While no athlete can be shown, the first one's state stands for the whole screen.
+  const blockingLookup = athletes.length === 0 ? lookups[0] : undefined;
+
+  function renderRemoveButton(athlete: NamedAthlete): ReactNode {
+    const otherIds = athleteIds.filter((id) => id !== athlete.id);
+    if (otherIds.length < MIN_COMPARED_COUNT) return null;
+    return (
+      <RemoveAthleteButton
+        athlete={athlete}
+        onPress={() => router.setParams({ athletes: otherIds.join(",") })}
+      />
+    );
+  }
+
+  function renderComparison(): ReactNode {
+    return (
+      <>
+        <RowsCard>
+          {columns.map((column) => (
+            <ComparedAthleteRow
+              key={column.athlete.id}
+              column={column}
+              action={renderRemoveButton(column.athlete)}
+            />
+          ))}
+          {lookups.map(
+            ({ id, status }) =>
+              status !== "ready" && (
+                <MissingAthleteRow
+                  key={id}
+                  athlete={{ id, name: null }}
+                  status={status}
+                  action={renderRemoveButton({ id, name: null })}
+                />
+              ),
+          )}
+          <RouteLink href={getComparePickerHref(athleteIds)}>
+            <Button variant="plain" icon={UserPlus} label={t("edit")} />
+          </RouteLink>
+        </RowsCard>
+        {!isLoading && <MissingHistoriesNotice athletes={unsavedAthletes} />}
+        {histories.length > 0 ? (
+          <RatingGraph histories={histories} />
+        ) : (
+          isLoading && <CardsSkeleton heights={[320]} />
+        )}
+        <FiguresSection columns={columns} rows={figureRows} />
+        {athletes.length >= MIN_COMPARED_COUNT && (
+          <MeetingsSection columns={columns} rows={meetingsRows} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t("title")}
+      actions={<ShareButton path={getCompareHref(athleteIds)} title={joinNames(athletes)} />}
+    >
+      <ScreenScroll>
+        {blockingLookup ? (
+          <ResourceView resource={blockingLookup} skeleton={<CardsSkeleton heights={[160, 320]} />}>
+            {renderComparison}
+          </ResourceView>
+        ) : (
+          renderComparison()
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

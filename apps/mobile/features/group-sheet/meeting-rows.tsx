@@ -1,0 +1,51 @@
+import { Icon, ListRow, Text } from "@set-a-set/ui";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RouteLink } from "@/components/route-link";
+import { MatchRow } from "@/features/matches/match-row";
+import { getHeadToHeadHref } from "@/features/matchup/head-to-head-href";
+import { RecordBadge } from "@/features/matchup/record-badge";
+import { MissingHistoryRow } from "@/features/matchup/status-row";
+import type { Matchup } from "@/features/matchup/use-matchup";
+
+const VISIBLE_MEETING_COUNT = 2;
+
+interface MeetingRowsProps {
+  myId: string;
+  opponentId: string;
+  matchup: Matchup;
+}
+
+/** My record against the opponent, which opens head-to-head, and our latest meetings. */
+export function MeetingRows({
+  myId,
+  opponentId,
+  matchup: { meetings, isLoading },
+}: MeetingRowsProps): ReactNode {
+  const { t } = useTranslation("groupSheet");
+  if (!meetings) return <MissingHistoryRow title={t("meetings")} isLoading={isLoading} />;
+  const hasMet = meetings.matches.length > 0;
+  return (
+    <>
+      <RouteLink href={getHeadToHeadHref(myId, opponentId)}>
+        <ListRow borderBottomWidth={hasMet ? 0 : 1}>
+          <Text variant="small" strong flex={1}>
+            {t("meetings")}
+          </Text>
+          {hasMet ? (
+            <RecordBadge record={meetings} minWidth={64} />
+          ) : (
+            <Text variant="small" muted>
+              {t("neverMet")}
+            </Text>
+          )}
+          <Icon icon={ChevronRight} color="muted" size={18} />
+        </ListRow>
+      </RouteLink>
+      {meetings.matches.slice(0, VISIBLE_MEETING_COUNT).map((entry) => (
+        <MatchRow key={entry.match.id} entry={entry} subject="competition" />
+      ))}
+    </>
+  );
+}

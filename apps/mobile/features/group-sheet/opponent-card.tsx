@@ -1,0 +1,110 @@
+import { estimateMatch, parseForm, shortenPersonName, type AthleteRow } from "@set-a-set/domain";
+import { RowsCard, StaticRow, Text, Touchable, View, XStack, YStack } from "@set-a-set/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FormStrip } from "@/components/form-strip";
+import { RouteLink } from "@/components/route-link";
+import { WeeklyChange } from "@/components/weekly-change";
+import { getClubHref } from "@/features/clubs/club-href";
+import { CommonOpponentsRow } from "@/features/matchup/common-opponents-row";
+import { EstimateRow } from "@/features/matchup/estimate-row";
+import { StatusRow } from "@/features/matchup/status-row";
+import { useMatchup } from "@/features/matchup/use-matchup";
+import { NoteEditor } from "@/features/notes/note-editor";
+import { formatRecord, joinDetails } from "@/lib/language/formatters";
+import { useFormatters } from "@/lib/language/use-formatters";
+import { useGroupSheet } from "@/lib/records";
+import { MeetingRows } from "./meeting-rows";
+
+function Affiliation({ athlete: { state, club } }: { athlete: AthleteRow }): ReactNode {
+  const text = (
+    <Text variant="caption" color={club ? "$accent" : "$muted"} numberOfLines={2} textAlign="right">
+      {joinDetails(state, club?.name)}
+    </Text>
+  );
+  if (!club) return <View flex={1}>{text}</View>;
+  return (
+    <RouteLink href={getClubHref(club.id)}>
+      <Touchable flex={1}>{text}</Touchable>
+    </RouteLink>
+  );
+}
+
+function OpponentHeader({ opponent, action }: Omit<OpponentCardProps, "me">): ReactNode {
+  return (
+    <YStack paddingLeft="$4" paddingVertical="$1" backgroundColor="$accentSoft">
+      <XStack alignItems="flex-start" paddingRight="$1">
+        <RouteLink href={`/athletes/${opponent.id}`}>
+          <Touchable flex={1} paddingVertical="$1">
+            <Text variant="heading" role="heading" aria-level={2}>
+              {opponent.name}
+            </Text>
+          </Touchable>
+        </RouteLink>
+        {action}
+      </XStack>
+      <XStack alignItems="center" gap="$2" paddingRight="$4">
+        <Text variant="figure" numeric>
+          {opponent.rating}
+        </Text>
+        <WeeklyChange athlete={opponent} />
+        <Affiliation athlete={opponent} />
+      </XStack>
+    </YStack>
+  );
+}
+
+function LastTenRow({ athlete }: { athlete: AthleteRow }): ReactNode {
+  const { t } = useTranslation("groupSheet");
+  const { formatDay } = useFormatters();
+  if (athlete.lastPlayedOn === null)
+    return <StatusRow title={t("lastTen")} status={t("noMatches")} />;
+  const recent = parseForm(athlete.form);
+  return (
+    <StaticRow flexDirection="column" alignItems="stretch" gap="$2">
+      <XStack alignItems="baseline" justifyContent="space-between" flexWrap="wrap" columnGap="$2">
+        <Text variant="small" strong>
+          {t("lastTen")}
+        </Text>
+        <Text variant="caption" muted>
+          {t("lastPlayed", { date: formatDay(athlete.lastPlayedOn) })}
+        </Text>
+      </XStack>
+      <XStack alignItems="center" justifyContent="space-between" gap="$1">
+        <FormStrip results={recent.results} />
+        <Text variant="heading" numeric>
+          {formatRecord(recent)}
+        </Text>
+      </XStack>
+    </StaticRow>
+  );
+}
+
+interface OpponentCardProps {
+  me: AthleteRow;
+  opponent: AthleteRow;
+  /** An icon button beside the name. */
+  action: ReactNode;
+}
+
+export function OpponentCard({ me, opponent, action }: OpponentCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { eventLevel } = useGroupSheet();
+  const matchup = useMatchup(me.id, opponent.id);
+  return (
+    <RowsCard role="region" aria-label={opponent.name}>
+      <OpponentHeader opponent={opponent} action={action} />
+      <EstimateRow estimate={estimateMatch(me.rating, opponent.rating, eventLevel)} />
+      <LastTenRow athlete={opponent} />
+      <MeetingRows myId={me.id} opponentId={opponent.id} matchup={matchup} />
+      <CommonOpponentsRow
+        matchup={matchup}
+        athleteLabel={t("athlete.me")}
+        opponentLabel={shortenPersonName(opponent.name)}
+      />
+      <View padding="$4" paddingTop={10}>
+        <NoteEditor athlete={opponent} />
+      </View>
+    </RowsCard>
+  );
+}

@@ -1,0 +1,67 @@
+import { shortenPersonName, type AthleteRow } from "@set-a-set/domain";
+import { Disclosure, Icon, Text, YStack } from "@set-a-set/ui";
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AthleteListRow } from "@/components/athlete-list-row";
+
+const SUMMARY_ENTRY_COUNT = 2;
+
+interface DigestEntry {
+  athlete: AthleteRow;
+  /** Follows the athlete's name in the summary. */
+  detail: string;
+  /** The figure and caption of the athlete's row. */
+  figure?: string;
+  caption?: string;
+}
+
+interface DigestLineProps {
+  icon: LucideIcon;
+  title: string;
+  entries: DigestEntry[];
+}
+
+/** Names the first athletes of `entries`, and lists all of them when it is expanded. */
+export function DigestLine({ icon, title, entries }: DigestLineProps): ReactNode {
+  const { t } = useTranslation("home");
+  if (entries.length === 0) return null;
+  const remainder = entries.length - SUMMARY_ENTRY_COUNT;
+  const list = entries
+    .slice(0, SUMMARY_ENTRY_COUNT)
+    .map(({ athlete, detail }) => `${shortenPersonName(athlete.name)} ${detail}`)
+    .join(", ");
+
+  return (
+    <Disclosure
+      summary={
+        <>
+          <Icon icon={icon} color="accent" />
+          <YStack flex={1}>
+            <Text variant="caption" muted>
+              {title}
+            </Text>
+            <Text variant="small" strong>
+              {remainder > 0 ? t("digest.truncatedList", { list, remainder }) : list}
+            </Text>
+          </YStack>
+        </>
+      }
+    >
+      {entries.map(({ athlete, figure, caption }) => (
+        <AthleteListRow
+          key={athlete.id}
+          athlete={athlete}
+          figure={figure}
+          caption={
+            caption && (
+              <Text variant="caption" muted>
+                {caption}
+              </Text>
+            )
+          }
+        />
+      ))}
+    </Disclosure>
+  );
+}

@@ -1,0 +1,99 @@
+import { isPending, useAthleteHistories } from "@set-a-set/api-client";
+import { summarizeWeek, type WeekDigest } from "@set-a-set/domain";
+import { RowsCard, Section, SkeletonBlock, Text } from "@set-a-set/ui";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import ChevronsUp from "lucide-react-native/icons/chevrons-up";
+import Mountain from "lucide-react-native/icons/mountain";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { formatRecord, formatSigned } from "@/lib/language/formatters";
+import { useFormatters } from "@/lib/language/use-formatters";
+import { useFollows } from "@/lib/records";
+import { DigestLine } from "./digest-line";
+
+const SKELETON_HEIGHT = 168;
+
+function DigestCard({ digest }: { digest: WeekDigest }): ReactNode {
+  const { t } = useTranslation("home", { keyPrefix: "digest" });
+  const { formatDayOfMonth } = useFormatters();
+  const { playedSince, appearances, moves, promotions, peaks } = digest;
+
+  if ([appearances, moves, promotions, peaks].every((entries) => entries.length === 0)) {
+    return (
+      <Text variant="small" muted>
+        {t("empty")}
+      </Text>
+    );
+  }
+  return (
+    <RowsCard>
+      <DigestLine
+        icon={CalendarCheck}
+        title={t("appearances", { date: formatDayOfMonth(playedSince) })}
+        entries={appearances.map(({ athlete, record }) => ({
+          athlete,
+          detail: formatRecord(record),
+          figure: formatRecord(record),
+        }))}
+      />
+      <DigestLine
+        icon={ArrowUpDown}
+        title={t("moves")}
+        entries={moves.map(({ athlete, change }) => ({
+          athlete,
+          detail: formatSigned(change),
+          figure: formatSigned(change),
+        }))}
+      />
+      <DigestLine
+        icon={ChevronsUp}
+        title={t("promotions")}
+        entries={promotions.map(({ athlete, previousCategory }) => ({
+          athlete,
+          detail: t("promotion", { category: athlete.category }),
+          caption: t("categoryChange", { from: previousCategory, to: athlete.category }),
+        }))}
+      />
+      <DigestLine
+        icon={Mountain}
+        title={t("peaks")}
+        entries={peaks.map(({ athlete, previousPeak }) => ({
+          athlete,
+          detail: String(athlete.rating),
+          caption: t("previousPeak", { rating: previousPeak }),
+        }))}
+      />
+    </RowsCard>
+  );
+}
+
+export function WeekDigestSection(): ReactNode {
+  const { t } = useTranslation("home", { keyPrefix: "digest" });
+  const resources = useAthleteHistories(useFollows().map(({ athleteId }) => athleteId));
+  const histories = resources.flatMap(({ data }) => data ?? []);
+
+  // Saved histories are restored one by one, and the cards below must not move with each.
+  const isRestoring = resources.some(({ status }) => status === "restoring");
+  if (isRestoring || resources.every(isPending)) {
+    return (
+      <Section title={t("title")}>
+        <SkeletonBlock height={SKELETON_HEIGHT} borderRadius="$3" />
+      </Section>
+    );
+  }
+
+  const digest = summarizeWeek(histories);
+  if (!digest) return null;
+  const isPartial = resources.some(({ status }) => status === "offline" || status === "failed");
+  return (
+    <Section title={t("title")}>
+      <DigestCard digest={digest} />
+      {isPartial && (
+        <Text variant="caption" muted>
+          {t("partial", { saved: histories.length, total: resources.length })}
+        </Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,113 @@
+import { isPending } from "@set-a-set/api-client";
+import { findNextCategory, parseForm, type AthleteRow } from "@set-a-set/domain";
+import {
+  ProgressBar,
+  RowsCard,
+  SkeletonBlock,
+  TableCard,
+  Text,
+  Touchable,
+  View,
+  XStack,
+  YStack,
+} from "@set-a-set/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FormStrip } from "@/components/form-strip";
+import { MissingAthleteRow } from "@/components/missing-athlete-row";
+import { RouteLink } from "@/components/route-link";
+import { WeeklyChange } from "@/components/weekly-change";
+import { useAthleteLookups } from "@/lib/athletes/use-athlete-lookups";
+import { useFormatters } from "@/lib/language/use-formatters";
+import type { Me } from "@/lib/records";
+
+const SKELETON_HEIGHT = 200;
+
+function NextCategoryProgress({ athlete }: { athlete: AthleteRow }): ReactNode {
+  const { t } = useTranslation("me", { keyPrefix: "card" });
+  const next = findNextCategory(athlete);
+  if (!next) {
+    return (
+      <Text variant="small" color="$onTableMuted">
+        {t("topCategory")}
+      </Text>
+    );
+  }
+  const { category, missingPoints, progress } = next;
+  const label =
+    missingPoints === 0
+      ? t("bandReached", { category })
+      : t("missingPoints", { category, count: missingPoints });
+  return (
+    <YStack gap={6}>
+      <ProgressBar label={label} fraction={progress} color="onTable" trackColor="overlay" />
+      <Text variant="small" strong color="$onTable" aria-hidden>
+        {label}
+      </Text>
+    </YStack>
+  );
+}
+
+function RatingSummary({ athlete }: { athlete: AthleteRow }): ReactNode {
+  const { t } = useTranslation(["me", "common"]);
+  const { formatInteger } = useFormatters();
+  return (
+    <TableCard>
+      <YStack>
+        <XStack alignItems="baseline" gap="$3">
+          <Text strong color="$onTable" flex={1}>
+            {athlete.name}
+          </Text>
+          <Text variant="small" strong color="$onTableMuted">
+            {t("common:category.name", { category: athlete.category })}
+          </Text>
+        </XStack>
+        <XStack alignItems="center" flexWrap="wrap" columnGap="$2">
+          <Text variant="display" numeric color="$onTable">
+            {athlete.rating}
+          </Text>
+          <View
+            paddingHorizontal="$2"
+            paddingVertical="$0.5"
+            borderRadius="$2"
+            backgroundColor="$subtle"
+          >
+            <WeeklyChange athlete={athlete} />
+          </View>
+          {athlete.nationalRank !== null && (
+            <YStack flex={1} minWidth={72} alignItems="flex-end">
+              <Text variant="title" numeric color="$onTable">
+                {t("card.rank", { rank: formatInteger(athlete.nationalRank) })}
+              </Text>
+              <Text variant="caption" color="$onTableMuted" textAlign="right">
+                {t("card.nationalRank")}
+              </Text>
+            </YStack>
+          )}
+        </XStack>
+      </YStack>
+      <FormStrip results={parseForm(athlete.form).results} />
+      {athlete.active && <NextCategoryProgress athlete={athlete} />}
+    </TableCard>
+  );
+}
+
+export function MyRatingCard({ me }: { me: Me }): ReactNode {
+  const [lookup] = useAthleteLookups([me.athleteId]);
+  if (!lookup || isPending(lookup))
+    return <SkeletonBlock height={SKELETON_HEIGHT} borderRadius="$3" />;
+  if (lookup.status !== "ready") {
+    return (
+      <RowsCard>
+        <MissingAthleteRow athlete={{ id: me.athleteId, name: me.name }} status={lookup.status} />
+      </RowsCard>
+    );
+  }
+  return (
+    <RouteLink href={`/athletes/${me.athleteId}`}>
+      <Touchable borderRadius="$3">
+        <RatingSummary athlete={lookup.data} />
+      </Touchable>
+    </RouteLink>
+  );
+}
