@@ -1,4 +1,5 @@
 import {
+  destination,
   pino,
   stdSerializers,
   stdTimeFunctions,
@@ -14,7 +15,7 @@ function serializeError(error: Error): object {
 }
 
 /** Creates a logger that writes one JSON object a line, to standard output by default. */
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+export function createLogger(level: LevelWithSilent, output?: DestinationStream): Logger {
   return pino(
     {
       level,
@@ -23,6 +24,16 @@ export function createLogger(level: LevelWithSilent, destination?: DestinationSt
       formatters: { level: (label) => ({ level: label }) },
       serializers: { err: serializeError },
     },
-    destination,
+    output,
   );
+}
+
+/** Batches writes to standard output, and drops lines past `maxLength` if its reader stalls. */
+export function createBufferedOutput(): DestinationStream {
+  return destination({
+    sync: false,
+    minLength: 4096,
+    maxLength: 4 * 1024 * 1024,
+    periodicFlush: 100,
+  });
 }

@@ -1,13 +1,12 @@
 import { join } from "node:path";
-import { destination } from "pino";
-import { connectDatabase, createLogger, startServer } from "./server";
+import { connectDatabase } from "./data/connect-database";
+import { createBufferedOutput, createLogger } from "./logger";
+import { startServer } from "./server";
 import { parseSettings } from "./settings";
-
-const LOG_BUFFER = { sync: false, minLength: 4096, maxLength: 4 * 1024 * 1024, periodicFlush: 100 };
 
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
-  const logger = createLogger(settings.LOG_LEVEL, destination(LOG_BUFFER));
+  const logger = createLogger(settings.LOG_LEVEL, createBufferedOutput());
   const database = connectDatabase(settings.DATABASE_URL, settings.QUERY_TIMEOUT_MS);
   try {
     const server = await startServer({

@@ -10,7 +10,7 @@ import {
 } from "./encoded-body";
 import type { ApiEnv } from "./router";
 
-type JsonResponse<Body> = Response & TypedResponse<Body, 200, "json">;
+export type JsonResponse<Body> = Response & TypedResponse<Body, 200, "json">;
 
 export function encodeJson(value: unknown, encoding: Encoding): Promise<EncodedBody> {
   return encodeBody(Buffer.from(JSON.stringify(value)), encoding, FAST_COMPRESSION);
