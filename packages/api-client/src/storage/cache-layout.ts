@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import type { StoragePair } from "./key-value-storage";
 
 /** Raise it when the encoding or the meaning of a saved copy changes: older copies are dropped. */
 const CACHE_FORMAT_VERSION = 1;
@@ -24,7 +25,6 @@ const storedInfoSchema = v.pipe(v.string(), v.parseJson(), infoSchema);
 
 /** The small value stored beside an entry's parts, so that eviction never reads the parts. */
 export type CacheEntryInfo = v.InferOutput<typeof infoSchema>;
-type StoragePair = [key: string, value: string];
 
 export function getInfoKey(key: string): string {
   return INFO_KEY_PREFIX + key;
@@ -78,8 +78,9 @@ export function splitEntry(
   return { info, pairs: [serializeInfo(info), ...parts] };
 }
 
-/** Returns null when one of `parts` is missing or belongs to another write. */
-export function joinParts(info: CacheEntryInfo, parts: readonly (string | null)[]): string | null {
-  if (!parts.every((part) => part?.startsWith(info.writeId))) return null;
-  return parts.map((part) => part?.slice(info.writeId.length)).join("");
+/** Returns null when a part is missing from `partPairs` or belongs to another write. */
+export function joinParts(info: CacheEntryInfo, partPairs: readonly StoragePair[]): string | null {
+  const parts = partPairs.map(([, part]) => part).filter((part) => part.startsWith(info.writeId));
+  if (parts.length !== info.partCount) return null;
+  return parts.map((part) => part.slice(info.writeId.length)).join("");
 }

@@ -12,7 +12,7 @@ import {
   sumSizes,
   type CacheEntryInfo,
 } from "./cache-layout";
-import type { KeyValueStorage } from "./key-value-storage";
+import type { KeyValueStorage, StoragePair } from "./key-value-storage";
 
 /** In characters. Leaves room for the user's records in Android's 6 MB and a browser's 5 MB. */
 export const MAX_CACHE_SIZE = 3_950_000;
@@ -44,9 +44,7 @@ export class CacheStore {
     return this.runExclusive(async () => {
       const info = await this.readInfo(key);
       if (!info) return null;
-      const pairs = new Map(await this.storage.multiGet(listPartKeys(info)));
-      const parts = listPartKeys(info).map((partKey) => pairs.get(partKey) ?? null);
-      const value = joinParts(info, parts);
+      const value = joinParts(info, await this.readPairs(listPartKeys(info)));
       if (value === null) await this.removeStorageKeys(listStorageKeys(info));
       return value;
     });
@@ -60,7 +58,7 @@ export class CacheStore {
     return this.runExclusive(() => this.scanEntries());
   }
 
-  /** Rejects when `value` does not fit beside the entries that have a priority. */
+  /** Rejects, keeping the previous value, when `value` does not fit beside the priority entries. */
   writeValue(key: string, value: string, dataVersion: string | null): Promise<void> {
     return this.runExclusive(async () => {
       const { info, pairs } = splitEntry(value, { key, dataVersion, viewedAt: this.options.now() });
@@ -74,16 +72,26 @@ export class CacheStore {
       }
 
       const remaining = await this.evictEntries(candidates, excessSize);
-      await this.writePairs(pairs, () => Promise.resolve(remaining));
+      const previousPairs = previous ? await this.readPairs(listStorageKeys(previous)) : [];
+      try {
+        await this.writePairs(pairs, remaining);
+      } catch (error) {
+        // Only Android makes `multiSet` a transaction; elsewhere some pairs have been written.
+        await this.removeStorageKeys(listStorageKeys(info));
+        if (previous) await this.storage.multiSet(previousPairs);
+        throw error;
+      }
       if (previous) await this.removeStorageKeys(listPartKeys(previous).slice(info.partCount));
       this.options.onChange();
     });
   }
 
   /** Writes `pairs` outside the cache, evicting entries of any priority if storage is full. */
-  writeExternalPairs(pairs: [key: string, value: string][]): Promise<void> {
+  writeExternalPairs(pairs: StoragePair[]): Promise<void> {
     return this.runExclusive(() =>
-      this.writePairs(pairs, async () => this.sortForEviction(await this.scanEntries())),
+      this.storage
+        .multiSet(pairs)
+        .catch(async () => this.writePairs(pairs, this.sortForEviction(await this.scanEntries()))),
     );
   }
 
@@ -100,6 +108,12 @@ export class CacheStore {
       const entries = await this.scanEntries();
       await this.removeStorageKeys(entries.filter(predicate).flatMap(listStorageKeys));
     });
+  }
+
+  /** Returns the pairs of `storageKeys` in the same order, without the missing ones. */
+  private async readPairs(storageKeys: string[]): Promise<StoragePair[]> {
+    const pairs = await this.storage.multiGet(storageKeys);
+    return pairs.filter((pair): pair is StoragePair => typeof pair[1] === "string");
   }
 
   /** Returns the complete entries, and removes every cache key that belongs to none of them. */
@@ -140,22 +154,16 @@ export class CacheStore {
   }
 
   /** Platforms report a full storage with different errors, so any error starts an eviction. */
-  private async writePairs(
-    pairs: [key: string, value: string][],
-    listCandidates: () => Promise<CacheEntryInfo[]>,
-  ): Promise<void> {
+  private async writePairs(pairs: StoragePair[], candidates: CacheEntryInfo[]): Promise<void> {
     const size = pairs.flat().reduce((total, text) => total + text.length, 0);
-    let candidates: CacheEntryInfo[] | undefined;
-    let freedSize = 0;
-    for (;;) {
+    let remaining = candidates;
+    while (true) {
       try {
         return await this.storage.multiSet(pairs);
       } catch (error) {
-        candidates ??= await listCandidates();
-        if (candidates.length === 0 || freedSize >= size + EVICTION_MARGIN) throw error;
-        const remaining = await this.evictEntries(candidates, size);
-        freedSize += sumSizes(candidates) - sumSizes(remaining);
-        candidates = remaining;
+        const freedSize = sumSizes(candidates) - sumSizes(remaining);
+        if (remaining.length === 0 || freedSize >= size + EVICTION_MARGIN) throw error;
+        remaining = await this.evictEntries(remaining, size);
       }
     }
   }
