@@ -68,8 +68,8 @@ export function CommonOpponentsRow({
           <Text variant="small" strong flex={1}>
             {t("count", { count: opponents.length })}
           </Text>
-          <TotalColumn name={names.athleteLabel} record={firstTotal} />
-          <TotalColumn name={names.opponentLabel} record={secondTotal} />
+          <TotalColumn name={labels.athleteLabel} record={firstTotal} />
+          <TotalColumn name={labels.opponentLabel} record={secondTotal} />
         </>
       }
     >

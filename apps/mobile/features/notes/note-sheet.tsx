@@ -1,4 +1,4 @@
-import { Button, Sheet, XStack, YStack } from "@set-a-set/ui";
+import { Button, Sheet, Text, XStack, YStack } from "@set-a-set/ui";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
