@@ -1,3 +1,4 @@
+import { groupBy } from "../collections/group-by";
 import type { AthleteMatch } from "../matches/athlete-match";
 import { countRecord, type WinLossRecord } from "./match-record";
 
@@ -18,13 +19,9 @@ export function getHeadToHead(matches: readonly AthleteMatch[], opponentId: stri
 
 /** Groups `matches` by identified opponent, in order of first appearance. */
 export function listOpponents(matches: readonly AthleteMatch[]): OpponentRecord[] {
-  const groups = new Map<string, Omit<OpponentRecord, keyof WinLossRecord>>();
-  for (const match of matches) {
-    const { id, name } = match.opponent;
-    if (id === null || name === null) continue;
-    const group = groups.get(id) ?? { opponentId: id, opponentName: name, matches: [] };
-    group.matches.push(match);
-    groups.set(id, group);
-  }
-  return [...groups.values()].map((group) => ({ ...group, ...countRecord(group.matches) }));
+  return [...groupBy(matches, (match) => match.opponent.id).values()].flatMap((meetings) => {
+    const { id, name } = meetings[0].opponent;
+    if (id === null || name === null) return [];
+    return { ...countRecord(meetings), opponentId: id, opponentName: name, matches: meetings };
+  });
 }

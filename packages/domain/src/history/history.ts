@@ -1,6 +1,7 @@
 import type { AbsoluteRankingEntry } from "../athletes/absolute-ranking";
 import type { AthleteRow } from "../athletes/athlete";
 import { getSeason } from "../calendar/calendar-day";
+import type { AthleteMatch } from "../matches/athlete-match";
 import type { Match } from "../matches/match";
 import { createTextMatcher } from "../text/fold";
 import type { RatingSnapshot } from "./snapshots";
@@ -21,13 +22,15 @@ export interface MatchFilter {
   competition?: string;
 }
 
-/** Returns the seasons that have a match or a snapshot, newest first. */
-export function listSeasons(history: Pick<AthleteHistory, "matches" | "snapshots">): number[] {
-  const seasons = new Set([
-    ...history.matches.map((match) => getSeason(match.date)),
-    ...history.snapshots.map((snapshot) => snapshot.season),
+/** Returns the seasons in which any of `histories` has a match or a snapshot, newest first. */
+export function listSeasons(
+  ...histories: Pick<AthleteHistory, "matches" | "snapshots">[]
+): number[] {
+  const seasons = histories.flatMap(({ matches, snapshots }) => [
+    ...matches.map((match) => getSeason(match.date)),
+    ...snapshots.map((snapshot) => snapshot.season),
   ]);
-  return [...seasons].sort((left, right) => right - left);
+  return [...new Set(seasons)].sort((left, right) => right - left);
 }
 
 export function filterMatches(
@@ -41,4 +44,9 @@ export function filterMatches(
       matchingNames.has(match.competition.name) &&
       (season === undefined || getSeason(match.date) === season),
   );
+}
+
+/** Returns the matches played in `season`, or all of them when `season` is undefined. */
+export function filterBySeason(matches: readonly AthleteMatch[], season?: number): AthleteMatch[] {
+  return matches.filter(({ match }) => season === undefined || getSeason(match.date) === season);
 }

@@ -58,3 +58,9 @@ export function summarizeRecord(matches: readonly AthleteMatch[]): RecordSummary
     recent: { ...countResults(recentResults), results: recentResults },
   };
 }
+
+/** Sums the athlete's published points, or returns null when no match has any. */
+export function sumRatingChanges(matches: readonly AthleteMatch[]): number | null {
+  const changes = matches.flatMap((match) => match.athlete.ratingChange ?? []);
+  return changes.length === 0 ? null : changes.reduce((sum, change) => sum + change, 0);
+}

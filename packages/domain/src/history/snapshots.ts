@@ -34,10 +34,33 @@ export function filterSnapshots(
   return snapshots.filter((snapshot) => season === undefined || snapshot.season === season);
 }
 
-/** Returns the latest season with two different ratings, else the latest season with a snapshot. */
-export function findDefaultGraphSeason(snapshots: readonly RatingSnapshot[]): number | undefined {
-  const changesWithinSeason = snapshots.filter(
-    (snapshot, index) => snapshot.change !== 0 && snapshots[index - 1]?.season === snapshot.season,
+/**
+ * Returns the latest season in which one of `snapshotLists` has two different ratings, else the
+ * latest season with a snapshot.
+ */
+export function findDefaultGraphSeason(
+  ...snapshotLists: (readonly RatingSnapshot[])[]
+): number | undefined {
+  const changesWithinSeason = snapshotLists.flatMap((snapshots) =>
+    snapshots.filter(
+      (snapshot, index) =>
+        snapshot.change !== 0 && snapshots[index - 1]?.season === snapshot.season,
+    ),
   );
-  return (changesWithinSeason.at(-1) ?? snapshots.at(-1))?.season;
+  const candidates = changesWithinSeason.length > 0 ? changesWithinSeason : snapshotLists.flat();
+  return candidates.length > 0 ? Math.max(...candidates.map(({ season }) => season)) : undefined;
+}
+
+/** Returns the first snapshot with the highest rating. */
+export function findPeakSnapshot(snapshots: readonly RatingSnapshot[]): RatingSnapshot | undefined {
+  const peakRating = Math.max(...snapshots.map((snapshot) => snapshot.rating));
+  return snapshots.find((snapshot) => snapshot.rating === peakRating);
+}
+
+/** Returns the newest snapshot up to `weekStart`: a rating holds until the next one. */
+export function findSnapshotInEffect(
+  snapshots: readonly RatingSnapshot[],
+  weekStart: CalendarDay,
+): RatingSnapshot | undefined {
+  return snapshots.filter((snapshot) => snapshot.weekStart <= weekStart).at(-1);
 }
