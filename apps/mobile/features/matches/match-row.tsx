@@ -3,6 +3,7 @@ import { Badge, ListRow, StaticRow, Text, YStack, type BadgeTone } from "@set-a-
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
+import { getCompetitionHref } from "@/features/competitions/competition-href";
 import { formatScore, formatSigned, joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import { getPointsColor } from "./points-color";
@@ -34,7 +35,7 @@ export function MatchRow({
     subject === "competition"
       ? {
           title: match.competition.name,
-          href: `/competitions/${encodeURIComponent(match.competitionId)}`,
+          href: getCompetitionHref(match.competitionId, match.eventCategory),
         }
       : {
           title: opponent.name ?? t("common:athlete.unnamed"),

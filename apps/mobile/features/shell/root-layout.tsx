@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { GraphPreloader } from "@/features/rating-graph/lazy-graph-card";
 import { DataProvider } from "@/lib/data-provider";
 import { LanguageProvider } from "@/lib/language/language-provider";
 import { usePrefs } from "@/lib/records";
@@ -25,6 +26,7 @@ function RootStack(): ReactNode {
         screenLayout={renderScreenLayout}
         unstable_screenErrorBoundary={ScreenCrash}
       />
+      <GraphPreloader />
       <ToastHost label={t("status.notifications")} />
     </>
   );

@@ -1,0 +1,1 @@
+export { HeadToHeadScreen as default } from "@/features/head-to-head/head-to-head-screen";

@@ -1,0 +1,1 @@
+export { RatedWeeksScreen as default } from "@/features/rating-graph/rated-weeks-screen";

@@ -1,0 +1,80 @@
+import type { AthleteRow, Club } from "@set-a-set/domain";
+import { Divider, Icon, TableCard, Text, Touchable, XStack, YStack } from "@set-a-set/ui";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ChangeIndicator } from "@/components/change-indicator";
+import { RouteLink } from "@/components/route-link";
+import { getClubHref } from "@/features/clubs/club-href";
+import { joinDetails } from "@/lib/language/formatters";
+import { useFormatters } from "@/lib/language/use-formatters";
+
+function ClubLink({ club }: { club: Club }): ReactNode {
+  return (
+    <RouteLink href={getClubHref(club.id)}>
+      <Touchable
+        flexDirection="row"
+        alignItems="center"
+        justifyContent="flex-start"
+        gap="$1"
+        paddingVertical="$1"
+        marginBottom={-8}
+      >
+        <Text variant="small" color="$onTableMuted" flexShrink={1}>
+          {joinDetails(club.name, club.city, club.state)}
+        </Text>
+        <Icon icon={ChevronRight} color="onTableMuted" size={16} />
+      </Touchable>
+    </RouteLink>
+  );
+}
+
+export function ProfileHeader({ athlete }: { athlete: AthleteRow }): ReactNode {
+  const { t } = useTranslation(["profile", "common"]);
+  const { formatInteger } = useFormatters();
+  const { club, category, nationalRank } = athlete;
+  return (
+    <TableCard>
+      <YStack>
+        <Text variant="title" role="heading" aria-level={2} color="$onTable">
+          {athlete.name}
+        </Text>
+        {club && <ClubLink club={club} />}
+      </YStack>
+      <Divider backgroundColor="$tableLine" marginHorizontal={-12} />
+      <XStack alignItems="flex-end" justifyContent="space-between" flexWrap="wrap" gap="$2">
+        <YStack>
+          <XStack alignItems="baseline" gap="$2">
+            <Text variant="display" numeric color="$onTable" maxFontSizeMultiplier={1.4}>
+              {athlete.rating}
+            </Text>
+            {athlete.active ? (
+              <ChangeIndicator change={athlete.weeklyChange} color="$onTable" fontSize={14} />
+            ) : (
+              <Text strong color="$onTable">
+                {t("common:athlete.inactive")}
+              </Text>
+            )}
+          </XStack>
+          <Text variant="caption" color="$onTableMuted">
+            {joinDetails(
+              t("common:category.name", { category }),
+              t(`common:gender.${athlete.gender}`),
+              athlete.state !== club?.state && athlete.state,
+            )}
+          </Text>
+        </YStack>
+        {nationalRank !== null && (
+          <YStack alignItems="flex-end" flexGrow={1} flexBasis={92}>
+            <Text variant="title" numeric color="$onTable">
+              {t("position", { position: formatInteger(nationalRank) })}
+            </Text>
+            <Text variant="caption" color="$onTableMuted" textAlign="right">
+              {t("nationalRank")}
+            </Text>
+          </YStack>
+        )}
+      </XStack>
+    </TableCard>
+  );
+}

@@ -1,0 +1,40 @@
+import { Icon, Text, Touchable, XStack } from "@set-a-set/ui";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import Swords from "lucide-react-native/icons/swords";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RouteLink } from "@/components/route-link";
+
+const LINKS = [
+  { route: "matches", icon: ListOrdered },
+  { route: "head-to-head", icon: Swords },
+  { route: "stats", icon: ChartColumn },
+] as const;
+
+export function ProfileLinks({ athleteId }: { athleteId: string }): ReactNode {
+  const { t } = useTranslation("profile");
+  return (
+    <XStack flexWrap="wrap" gap="$2">
+      {LINKS.map(({ route, icon }) => (
+        <RouteLink key={route} href={`/athletes/${athleteId}/${route}`}>
+          <Touchable
+            flexGrow={1}
+            alignItems="center"
+            gap="$1"
+            paddingHorizontal="$2"
+            paddingVertical="$3"
+            borderRadius="$3"
+            backgroundColor="$accentSoft"
+            hoverStyle={{ opacity: 0.85 }}
+          >
+            <Icon icon={icon} color="accent" />
+            <Text variant="small" strong color="$accent" textAlign="center">
+              {t(`links.${route}`)}
+            </Text>
+          </Touchable>
+        </RouteLink>
+      ))}
+    </XStack>
+  );
+}

@@ -1,0 +1,71 @@
+import { parseForm } from "@set-a-set/domain";
+import { CardsSkeleton, Text, YStack } from "@set-a-set/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ResourceView } from "@/components/resource-view";
+import { Screen } from "@/components/screen";
+import { ScreenScroll } from "@/components/screen-scroll";
+import { FollowButton } from "@/features/follows/follow-button";
+import { MeButton } from "@/features/me/me-button";
+import { MyRecordCard } from "@/features/me/my-record-card";
+import { NoteEditor } from "@/features/notes/note-editor";
+import { ShareButton } from "@/features/share/share-button";
+import { ProfileHeader } from "./profile-header";
+import { ProfileHistory } from "./profile-history";
+import { RecordCard } from "./record-card";
+import { useAthleteParams } from "./use-athlete-params";
+import { useAthleteProfile } from "./use-athlete-profile";
+import { useRecordedAthlete } from "./use-recorded-athlete";
+
+const HEADER_HEIGHT = 208;
+const HISTORY_HEIGHTS = [136, 66, 400];
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation("profile");
+  const { id } = useAthleteParams();
+  const { history, athlete } = useAthleteProfile(id);
+  const recordedAthlete = useRecordedAthlete(id);
+  // The user's records stay editable when the athlete is withdrawn or cannot be loaded.
+  const subject = athlete ?? recordedAthlete;
+  const isUnreachable = history.status === "offline" || history.status === "failed";
+  const skeletonHeights = athlete ? HISTORY_HEIGHTS : [HEADER_HEIGHT, ...HISTORY_HEIGHTS];
+
+  return (
+    <Screen
+      title={t("title")}
+      pageTitle={athlete?.name}
+      actions={
+        <>
+          {athlete && <ShareButton path={`/athletes/${athlete.id}`} title={athlete.name} />}
+          {subject && <FollowButton athlete={subject} />}
+        </>
+      }
+    >
+      <ScreenScroll>
+        <YStack gap="$2">
+          {athlete && <ProfileHeader athlete={athlete} />}
+          {athlete && isUnreachable && (
+            <>
+              <RecordCard recent={parseForm(athlete.form)} />
+              <MyRecordCard athlete={athlete} />
+            </>
+          )}
+          <ResourceView resource={history} skeleton={<CardsSkeleton heights={skeletonHeights} />}>
+            {(data) => <ProfileHistory history={data} />}
+          </ResourceView>
+        </YStack>
+        {subject && history.status !== "restoring" && (
+          <>
+            <NoteEditor athlete={subject} />
+            <YStack alignItems="center">
+              <MeButton athlete={subject} />
+              <Text variant="caption" muted>
+                {t("federationNumber", { id: subject.id })}
+              </Text>
+            </YStack>
+          </>
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

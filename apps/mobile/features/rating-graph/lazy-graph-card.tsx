@@ -1,0 +1,48 @@
+import type { Resource } from "@set-a-set/api-client";
+import { CardsSkeleton } from "@set-a-set/ui";
+import { useIsFetching } from "@tanstack/react-query";
+import { useEffect, type ComponentType, type ReactNode } from "react";
+import { create } from "zustand";
+import { ResourceView } from "@/components/resource-view";
+import type { GraphCardProps } from "./graph-card";
+
+const PRELOAD_DELAY_MS = 1000;
+const SKELETON_HEIGHTS = [400];
+
+// `React.lazy` caches a failed download for good, which would leave Retry with nothing to do.
+const useGraphChunk = create<Resource<ComponentType<GraphCardProps>>>(() => ({
+  status: "loading",
+  refresh: loadGraphChunk,
+}));
+
+async function loadGraphChunk(): Promise<void> {
+  if (useGraphChunk.getState().status === "ready") return;
+  useGraphChunk.setState({ status: "loading" });
+  try {
+    const { GraphCard } = await import("./graph-card");
+    useGraphChunk.setState({ status: "ready", data: GraphCard });
+  } catch {
+    useGraphChunk.setState({ status: "failed" });
+  }
+}
+
+export function LazyGraphCard(props: GraphCardProps): ReactNode {
+  const chunk = useGraphChunk();
+  useEffect(() => void loadGraphChunk(), []);
+  return (
+    <ResourceView resource={chunk} skeleton={<CardsSkeleton heights={SKELETON_HEIGHTS} />}>
+      {(GraphCard) => <GraphCard {...props} />}
+    </ResourceView>
+  );
+}
+
+/** Loads the chunk once the first screen has its data, so that graphs outlast the connection. */
+export function GraphPreloader(): ReactNode {
+  const isIdle = useIsFetching() === 0;
+  useEffect(() => {
+    if (!isIdle) return undefined;
+    const timer = setTimeout(() => void loadGraphChunk(), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isIdle]);
+  return null;
+}
