@@ -5,7 +5,7 @@ import { useScreenScrollProps } from "./use-screen-scroll-props";
 
 interface ScreenListProps<Item> extends Pick<
   FlashListProps<Item>,
-  "data" | "keyExtractor" | "getItemType" | "onEndReached"
+  "data" | "keyExtractor" | "getItemType" | "onEndReached" | "initialScrollIndex"
 > {
   renderItem: (item: Item) => ReactNode;
   /** Scrolls with the rows, inside the page gutter. */

@@ -1,1 +1,1 @@
-export { SearchScreen as default } from "@/features/search/search-screen";
+export { DivisionsScreen as default } from "@/features/divisions/divisions-screen";

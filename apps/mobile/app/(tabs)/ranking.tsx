@@ -1,1 +1,1 @@
-export { SearchScreen as default } from "@/features/search/search-screen";
+export { RankingScreen as default } from "@/features/ranking/ranking-screen";

@@ -1,3 +1,5 @@
+import type { AthleteRow } from "../athletes/athlete";
+import { matchesFilter } from "../directory/athlete-filter";
 import type { Directory } from "../directory/directory";
 import type { RankedListFilter } from "../directory/ranked-lists";
 
@@ -22,4 +24,15 @@ export function findStandingLocation(
   const index = athletes.indexOf(athlete);
   const position = positions[index];
   return position === undefined ? null : { index, position };
+}
+
+/** Changes only the parts of `filter` that exclude `athlete`. */
+export function adaptFilter(filter: RankedListFilter, athlete: AthleteRow): RankedListFilter {
+  const { category, state, playedSince } = filter;
+  return {
+    gender: athlete.gender,
+    category: category && athlete.category,
+    state: matchesFilter(athlete, { state }) ? state : undefined,
+    playedSince: matchesFilter(athlete, { playedSince }) ? playedSince : undefined,
+  };
 }

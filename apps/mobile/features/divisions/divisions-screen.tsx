@@ -1,0 +1,101 @@
+import {
+  CATEGORIES,
+  getCategories,
+  getRatingBands,
+  isCategoryOf,
+  type Category,
+  type Gender,
+} from "@set-a-set/domain";
+import { ChipScroller, LetterChips, ToggleChip } from "@set-a-set/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { GenderTabs, StateFilter } from "@/components/filters";
+import { Screen } from "@/components/screen";
+import { EmptyList } from "@/features/ranking/empty-list";
+import { listParamsSchema } from "@/features/ranking/list-params";
+import { getPlayedSince, RecentPlayFilter } from "@/features/ranking/recent-play";
+import { RisersList } from "@/features/ranking/risers-list";
+import { StandingsList } from "@/features/ranking/standings-list";
+import { ShareButton } from "@/features/share/share-button";
+import { createHref } from "@/lib/routing/create-href";
+import { createOptionalParam } from "@/lib/routing/param-schemas";
+import { useRouteParams } from "@/lib/routing/use-route-params";
+import { SaveDivision } from "./save-division";
+
+const paramsSchema = v.object({
+  ...listParamsSchema.entries,
+  category: v.fallback(v.picklist(CATEGORIES), "A"),
+  view: createOptionalParam(v.literal("risers")),
+});
+
+function fitCategory(gender: Gender, category: Category): Category {
+  return isCategoryOf(gender, category) ? category : "A";
+}
+
+export function DivisionsScreen(): ReactNode {
+  const { t } = useTranslation(["ranking", "common"]);
+  const [params, setParams] = useRouteParams(paramsSchema);
+  const { view, gender, state, played, row } = params;
+  const category = fitCategory(gender, params.category);
+  const filter = { gender, category, state, playedSince: getPlayedSince(played) };
+  const hasBand = getRatingBands(gender).some((band) => band.category === category);
+
+  function changeList(changes: Partial<typeof params>): void {
+    setParams({ ...changes, row: undefined });
+  }
+
+  const controls = (
+    <>
+      <GenderTabs
+        value={gender}
+        onChange={(value) => changeList({ gender: value, category: fitCategory(value, category) })}
+      />
+      <LetterChips
+        label={t("common:category.label")}
+        letters={getCategories(gender)}
+        value={category}
+        onChange={(value) => changeList({ category: value })}
+      />
+      <ChipScroller>
+        <StateFilter value={state} onChange={(value) => changeList({ state: value })} />
+        <ToggleChip
+          label={t("views.risers")}
+          value={view === "risers"}
+          onChange={(isOn) => changeList({ view: isOn ? "risers" : undefined })}
+        />
+        <RecentPlayFilter value={played} onChange={(value) => changeList({ played: value })} />
+      </ChipScroller>
+    </>
+  );
+
+  const title = t("common:tabs.divisions");
+  return (
+    <Screen
+      title={title}
+      actions={<ShareButton title={title} path={createHref("/divisions", params)} />}
+    >
+      {view === "risers" ? (
+        <RisersList filter={filter} controls={controls} />
+      ) : (
+        <StandingsList
+          filter={filter}
+          row={row}
+          onJump={setParams}
+          controls={controls}
+          renderAction={(athleteCount) => (
+            <SaveDivision filter={filter} athleteCount={athleteCount} />
+          )}
+          emptyState={
+            <EmptyList
+              title={t("division.empty")}
+              description={hasBand ? t("division.tryAnother") : t("division.noBand", { category })}
+              isFiltered={hasBand && Boolean(state ?? played)}
+              onClearFilters={() => changeList({ state: undefined, played: undefined })}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { AthleteRow } from "@set-a-set/domain";
+import { Text } from "@set-a-set/ui";
+import type { ReactNode } from "react";
+import { AthleteListRow } from "@/components/athlete-list-row";
+import { ChangeIndicator } from "@/components/change-indicator";
+
+interface MoverRowProps {
+  athlete: AthleteRow;
+  leading?: ReactNode;
+}
+
+/** An athlete's row with the week's change as its figure, over the new rating. */
+export function MoverRow({ athlete, leading }: MoverRowProps): ReactNode {
+  return (
+    <AthleteListRow
+      athlete={athlete}
+      leading={leading}
+      figure={<ChangeIndicator change={athlete.weeklyChange} variant="heading" fontWeight="700" />}
+      caption={
+        <Text variant="caption" muted numeric>
+          {athlete.rating}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import { getAbsoluteDivisions, type AbsoluteDivision, type Gender } from "@set-a-set/domain";
+import { Chip, ChipScroller, Column, LetterChips, ViewTabs } from "@set-a-set/ui";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { GenderTabs, StateFilter } from "@/components/filters";
+import { RouteLink } from "@/components/route-link";
+import { Screen } from "@/components/screen";
+import { ShareButton } from "@/features/share/share-button";
+import { useRouteParams } from "@/lib/routing/use-route-params";
+import { AbsoluteList } from "./absolute-list";
+import { ClubRankingList } from "./club-ranking-list";
+import { EmptyList } from "./empty-list";
+import {
+  getRankingHref,
+  RANKING_VIEWS,
+  rankingParamsSchema,
+  type RankingParams,
+} from "./ranking-params";
+import { getPlayedSince, RecentPlayFilter } from "./recent-play";
+import { RisersList } from "./risers-list";
+import { StandingsList } from "./standings-list";
+
+function fitDivision(gender: Gender, division: AbsoluteDivision): AbsoluteDivision {
+  return getAbsoluteDivisions(gender).includes(division) ? division : "A";
+}
+
+export function RankingScreen(): ReactNode {
+  const { t } = useTranslation(["ranking", "competitions", "common"]);
+  const [params, setParams] = useRouteParams(rankingParamsSchema);
+  const { view, gender, state, row } = params;
+  const played = view === "rating" ? params.played : undefined;
+  const division = view === "absolute" ? fitDivision(gender, params.division) : undefined;
+
+  function changeList(changes: Partial<RankingParams>): void {
+    setParams({ ...changes, row: undefined });
+  }
+
+  function handleGenderChange(nextGender: Gender): void {
+    changeList({ gender: nextGender, division: division && fitDivision(nextGender, division) });
+  }
+
+  const controls = (
+    <>
+      <GenderTabs value={gender} onChange={handleGenderChange} />
+      {division && (
+        <LetterChips
+          label={t("absolute.division")}
+          letters={getAbsoluteDivisions(gender)}
+          value={division}
+          onChange={(value) => changeList({ division: value })}
+        />
+      )}
+      <ChipScroller>
+        <StateFilter value={state} onChange={(value) => changeList({ state: value })} />
+        {view === "rating" && (
+          <RecentPlayFilter value={played} onChange={(value) => changeList({ played: value })} />
+        )}
+      </ChipScroller>
+    </>
+  );
+
+  const emptyState = (
+    <EmptyList
+      title={t("empty.title")}
+      description={t("empty.description")}
+      isFiltered={Boolean(state ?? played)}
+      onClearFilters={() => changeList({ state: undefined, played: undefined })}
+    />
+  );
+
+  return (
+    <Screen
+      title={t("common:tabs.ranking")}
+      actions={
+        <>
+          <RouteLink href="/competitions">
+            <Chip label={t("competitions:title")} trailingIcon={ChevronRight} />
+          </RouteLink>
+          <ShareButton
+            title={t("common:tabs.ranking")}
+            path={getRankingHref({ ...params, played, division })}
+          />
+        </>
+      }
+    >
+      <Column paddingHorizontal="$4">
+        <ViewTabs
+          label={t("views.label")}
+          options={RANKING_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={(value) => changeList({ view: value })}
+        />
+      </Column>
+      {view === "rating" && (
+        <StandingsList
+          filter={{ gender, state, playedSince: getPlayedSince(played) }}
+          row={row}
+          onJump={setParams}
+          controls={controls}
+          emptyState={emptyState}
+        />
+      )}
+      {view === "risers" && <RisersList filter={{ gender, state }} controls={controls} />}
+      {view === "clubs" && (
+        <ClubRankingList filter={{ gender, state }} controls={controls} emptyState={emptyState} />
+      )}
+      {division && (
+        <AbsoluteList
+          filter={{ gender, division, state }}
+          controls={controls}
+          emptyState={emptyState}
+        />
+      )}
+    </Screen>
+  );
+}

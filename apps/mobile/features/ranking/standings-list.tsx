@@ -1,0 +1,80 @@
+import { useStandings, type StandingsFilter } from "@set-a-set/api-client";
+import { Button } from "@set-a-set/ui";
+import ChevronsUp from "lucide-react-native/icons/chevrons-up";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AthletePageList } from "./athlete-page-list";
+import { JumpBar } from "./jump-bar";
+import { ListHeader } from "./list-header";
+import { StandingListRow } from "./standing-list-row";
+import type { JumpTarget } from "./use-my-standing";
+
+const LOADED_ROWS_ABOVE = 25;
+const VISIBLE_ROWS_ABOVE = 2;
+
+interface StandingsListProps {
+  filter: StandingsFilter;
+  /** The index of the row to open at. The list then loads from just above that row. */
+  row: number | undefined;
+  onJump: (target: JumpTarget) => void;
+  controls: ReactNode;
+  emptyState: ReactNode;
+  renderAction?: (athleteCount: number) => ReactNode;
+}
+
+/** A division or the national ranking, by rating. */
+export function StandingsList({
+  filter,
+  row = 0,
+  onJump,
+  controls,
+  emptyState,
+  renderAction,
+}: StandingsListProps): ReactNode {
+  const { t } = useTranslation("ranking");
+  const offset = Math.max(0, row - LOADED_ROWS_ABOVE);
+  const pages = useStandings({ ...filter, offset });
+  const [jumpCount, setJumpCount] = useState(0);
+  const { category, state, playedSince } = filter;
+  const showsNationalRank = !category && Boolean(state ?? playedSince);
+
+  function handleJump(target: JumpTarget): void {
+    setJumpCount(jumpCount + 1);
+    onJump(target);
+  }
+
+  return (
+    <>
+      <AthletePageList
+        // The list applies `initialScrollIndex` once, so every jump needs a new list.
+        key={`${row}/${jumpCount}`}
+        initialScrollIndex={
+          row > VISIBLE_ROWS_ABOVE ? row - VISIBLE_ROWS_ABOVE - offset : undefined
+        }
+        pages={pages}
+        renderRow={(athlete) => (
+          <StandingListRow athlete={athlete} showsNationalRank={showsNationalRank} />
+        )}
+        emptyState={emptyState}
+        header={
+          <>
+            <ListHeader
+              controls={controls}
+              title={state ? t("rating.titleInState", { state }) : t("rating.title")}
+              description={pages.data ? t("athleteCount", { count: pages.data.total }) : ""}
+              action={pages.data && renderAction?.(pages.data.total)}
+            />
+            {offset > 0 && (
+              <Button
+                icon={ChevronsUp}
+                label={t("jump.showHigher")}
+                onPress={() => handleJump({ row: Math.min(offset, pages.data?.total ?? offset) })}
+              />
+            )}
+          </>
+        }
+      />
+      <JumpBar filter={filter} isAtTop={offset === 0} onJump={handleJump} />
+    </>
+  );
+}
