@@ -17,7 +17,7 @@ const body = createFont({
   weight: { true: "500" },
   // Android selects a font file by family name, not by weight.
   face: isWeb
-    ? undefined
+    ? {}
     : {
         500: { normal: "Montserrat_500Medium" },
         600: { normal: "Montserrat_600SemiBold" },
