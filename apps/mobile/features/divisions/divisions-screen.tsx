@@ -12,7 +12,7 @@ import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { GenderTabs, StateFilter } from "@/components/filters";
 import { Screen } from "@/components/screen";
-import { EmptyList } from "@/features/ranking/empty-list";
+import { EmptyList, NoFilterResults } from "@/features/ranking/empty-list";
 import { listParamsSchema } from "@/features/ranking/list-params";
 import { getPlayedSince, RecentPlayFilter } from "@/features/ranking/recent-play";
 import { RisersList } from "@/features/ranking/risers-list";
@@ -69,6 +69,16 @@ export function DivisionsScreen(): ReactNode {
     </>
   );
 
+  const emptyState =
+    hasBand && (state || played) ? (
+      <NoFilterResults onClear={() => changeList({ state: undefined, played: undefined })} />
+    ) : (
+      <EmptyList
+        title={t("division.empty")}
+        description={hasBand ? t("division.tryAnother") : t("division.noBand", { category })}
+      />
+    );
+
   const title = t("common:tabs.divisions");
   return (
     <Screen
@@ -86,14 +96,7 @@ export function DivisionsScreen(): ReactNode {
           renderAction={(athleteCount) => (
             <SaveDivision filter={filter} athleteCount={athleteCount} />
           )}
-          emptyState={
-            <EmptyList
-              title={t("division.empty")}
-              description={hasBand ? t("division.tryAnother") : t("division.noBand", { category })}
-              isFiltered={hasBand && Boolean(state ?? played)}
-              onClearFilters={() => changeList({ state: undefined, played: undefined })}
-            />
-          }
+          emptyState={emptyState}
         />
       )}
     </Screen>

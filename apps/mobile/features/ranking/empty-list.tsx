@@ -3,20 +3,15 @@ import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-interface EmptyListProps {
-  /** Shown when no filter is to blame. */
-  title: string;
-  description: string;
-  isFiltered: boolean;
-  onClearFilters: () => void;
+export function EmptyList(message: { title: string; description: string }): ReactNode {
+  return <EmptyState icon={Users} {...message} />;
 }
 
-export function EmptyList({ isFiltered, onClearFilters, ...message }: EmptyListProps): ReactNode {
+export function NoFilterResults({ onClear }: { onClear: () => void }): ReactNode {
   const { t } = useTranslation(["ranking", "search"]);
-  if (!isFiltered) return <EmptyState icon={Users} {...message} />;
   return (
     <EmptyState icon={Users} title={t("empty.filtered")}>
-      <Button label={t("search:clearFilters")} onPress={onClearFilters} />
+      <Button label={t("search:clearFilters")} onPress={onClear} />
     </EmptyState>
   );
 }

@@ -10,7 +10,7 @@ import { ShareButton } from "@/features/share/share-button";
 import { useRouteParams } from "@/lib/routing/use-route-params";
 import { AbsoluteList } from "./absolute-list";
 import { ClubRankingList } from "./club-ranking-list";
-import { EmptyList } from "./empty-list";
+import { EmptyList, NoFilterResults } from "./empty-list";
 import {
   getRankingHref,
   RANKING_VIEWS,
@@ -60,14 +60,12 @@ export function RankingScreen(): ReactNode {
     </>
   );
 
-  const emptyState = (
-    <EmptyList
-      title={t("empty.title")}
-      description={t("empty.description")}
-      isFiltered={Boolean(state ?? played)}
-      onClearFilters={() => changeList({ state: undefined, played: undefined })}
-    />
-  );
+  const emptyState =
+    state || played ? (
+      <NoFilterResults onClear={() => changeList({ state: undefined, played: undefined })} />
+    ) : (
+      <EmptyList title={t("empty.title")} description={t("empty.description")} />
+    );
 
   return (
     <Screen

@@ -11,6 +11,8 @@ export interface Formatters {
   formatDayOfMonth: (day: CalendarDay) => string;
   /** "Mar" */
   formatMonth: (day: CalendarDay) => string;
+  /** "March 2025" */
+  formatMonthOfYear: (day: CalendarDay) => string;
   /** Formats an ISO timestamp or epoch milliseconds in the device's time zone. */
   formatDateTime: (instant: string | number) => string;
   /** "18,000". Ratings are shown without grouping and do not use it. */
@@ -26,6 +28,10 @@ const DATE_SETTINGS = {
   "pt-BR": { locale: ptBR, dayOfMonthPattern: "d MMM" },
 };
 
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function createFormatters(language: Language): Formatters {
   const { locale, dayOfMonthPattern } = DATE_SETTINGS[language];
   const integer = new Intl.NumberFormat(language, { maximumFractionDigits: 0 });
@@ -37,6 +43,7 @@ export function createFormatters(language: Language): Formatters {
     formatDay: (day) => format(toLocalDate(day), "PP", { locale }),
     formatDayOfMonth: (day) => format(toLocalDate(day), dayOfMonthPattern, { locale }),
     formatMonth: (day) => format(toLocalDate(day), "MMM", { locale }),
+    formatMonthOfYear: (day) => capitalizeText(format(toLocalDate(day), "MMMM yyyy", { locale })),
     formatDateTime: (instant) => format(instant, "PPp", { locale }),
     formatInteger: (value) => integer.format(value),
     formatDecimal: (value) => decimal.format(value),

@@ -1,5 +1,6 @@
 import { groupBy } from "../collections/group-by";
 import type { Competition, Match } from "../matches/match";
+import { createTextMatcher } from "../text/fold";
 import { compareNaturally } from "../text/natural-order";
 import { findPodium, type Placing } from "./podium";
 
@@ -30,4 +31,16 @@ export function summarizeEventCategories(matches: readonly Match[]): EventCatego
     matchCount: categoryMatches.length,
     podium: findPodium(categoryMatches),
   })).sort((left, right) => compareNaturally(left.name, right.name));
+}
+
+/** Keeps the `categories` whose name, or the name of one medallist, matches the typed `query`. */
+export function filterEventCategories(
+  categories: readonly EventCategorySummary[],
+  query: string,
+): EventCategorySummary[] {
+  const isMatch = createTextMatcher(query);
+  return categories.filter(
+    ({ name, podium }) =>
+      isMatch(name) || podium.some(({ entrant }) => isMatch(entrant.name ?? "")),
+  );
 }

@@ -13,10 +13,6 @@ export interface Stage {
   matches: Match[];
 }
 
-export function isGroupStage({ phase }: Stage): boolean {
-  return phase.kind === "group" || phase.kind === "single-group";
-}
-
 function getGroupName(phase: Phase): string {
   return "groupName" in phase ? phase.groupName : "";
 }

@@ -1,0 +1,83 @@
+import type { Resource } from "@set-a-set/api-client";
+import { groupBy, type AthleteRow, type Match } from "@set-a-set/domain";
+import { EmptyState, Icon, ListRow, Text } from "@set-a-set/ui";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ResourceView } from "@/components/resource-view";
+import { RouteLink } from "@/components/route-link";
+import { SectionList } from "@/components/section-list";
+import { getCompetitionHref } from "@/features/competitions/competition-href";
+import { Scoreboard } from "@/features/competitions/scoreboard";
+import { usePhaseLabel } from "@/features/matches/use-phase-label";
+import { joinDetails } from "@/lib/language/formatters";
+import { useFormatters } from "@/lib/language/use-formatters";
+
+function CompetitionLink({ id, name }: Match["competition"]): ReactNode {
+  return (
+    <RouteLink href={getCompetitionHref(id)}>
+      <ListRow borderBottomWidth={0} marginTop="$1">
+        <Text fontWeight="700" color="$accent" flex={1}>
+          {name}
+        </Text>
+        <Icon icon={ChevronRight} color="accent" size={18} />
+      </ListRow>
+    </RouteLink>
+  );
+}
+
+interface ClubResultsProps {
+  athletes: readonly AthleteRow[];
+  results: Resource<{ matches: Match[] }>;
+  header: ReactNode;
+}
+
+/** The latest matches of the club's athletes, by competition. */
+export function ClubResults({ athletes, results, header }: ClubResultsProps): ReactNode {
+  const { t } = useTranslation(["clubs", "matches"]);
+  const { formatDay } = useFormatters();
+  const getPhaseLabel = usePhaseLabel();
+  const memberIds = useMemo(() => new Set(athletes.map(({ id }) => id)), [athletes]);
+  const matchesByCompetition = groupBy(results.data?.matches ?? [], (match) => match.competitionId);
+
+  function renderFooter({ matches }: { matches: Match[] }): ReactNode {
+    if (matches.length > 0) {
+      return (
+        <Text variant="caption" muted textAlign="center" padding="$4">
+          {t("results.description")}
+        </Text>
+      );
+    }
+    return (
+      <EmptyState
+        icon={CalendarX}
+        title={t("matches:empty.title")}
+        description={t("matches:empty.description")}
+      />
+    );
+  }
+
+  return (
+    <SectionList
+      header={header}
+      sections={Array.from(matchesByCompetition, ([key, rows]) => ({
+        key,
+        rows,
+        header: <CompetitionLink {...rows[0].competition} />,
+      }))}
+      renderRow={(match) => (
+        <Scoreboard
+          match={match}
+          markedIds={memberIds}
+          caption={joinDetails(
+            getPhaseLabel(match.phase),
+            match.eventCategory,
+            formatDay(match.date),
+          )}
+        />
+      )}
+      footer={<ResourceView resource={results}>{renderFooter}</ResourceView>}
+    />
+  );
+}
