@@ -29,6 +29,20 @@ function ClubLink({ club }: { club: Club }): ReactNode {
   );
 }
 
+function RatingStatus({ athlete }: { athlete: AthleteRow }): ReactNode {
+  const { t } = useTranslation(["profile", "common"]);
+  const style = { variant: "small", fontWeight: "700", color: "$onTable" } as const;
+  if (!athlete.active) return <Text {...style}>{t("common:athlete.inactive")}</Text>;
+  return (
+    <XStack gap="$1">
+      <ChangeIndicator change={athlete.weeklyChange} {...style} />
+      <Text variant="small" color="$onTableMuted">
+        {t("thisWeek")}
+      </Text>
+    </XStack>
+  );
+}
+
 export function ProfileHeader({ athlete }: { athlete: AthleteRow }): ReactNode {
   const { t } = useTranslation(["profile", "common"]);
   const { formatInteger } = useFormatters();
@@ -42,35 +56,30 @@ export function ProfileHeader({ athlete }: { athlete: AthleteRow }): ReactNode {
         {club && <ClubLink club={club} />}
       </YStack>
       <Divider backgroundColor="$tableLine" marginHorizontal={-12} />
-      <XStack alignItems="flex-end" justifyContent="space-between" flexWrap="wrap" gap="$2">
+      <XStack justifyContent="space-between" flexWrap="wrap" gap="$2">
         <YStack>
-          <XStack alignItems="baseline" gap="$2">
-            <Text variant="display" numeric color="$onTable" maxFontSizeMultiplier={1.4}>
-              {athlete.rating}
-            </Text>
-            {athlete.active ? (
-              <ChangeIndicator change={athlete.weeklyChange} color="$onTable" fontSize={14} />
-            ) : (
-              <Text strong color="$onTable">
-                {t("common:athlete.inactive")}
-              </Text>
-            )}
-          </XStack>
-          <Text variant="caption" color="$onTableMuted">
+          <Text variant="small" color="$onTableMuted">
             {joinDetails(
               t("common:category.name", { category }),
               t(`common:gender.${athlete.gender}`),
               athlete.state !== club?.state && athlete.state,
             )}
           </Text>
+          <Text variant="display" numeric color="$onTable" maxFontSizeMultiplier={1.4}>
+            {athlete.rating}
+          </Text>
+          <RatingStatus athlete={athlete} />
         </YStack>
         {nationalRank !== null && (
-          <YStack alignItems="flex-end" flexGrow={1} flexBasis={92}>
-            <Text variant="title" numeric color="$onTable">
+          <YStack alignItems="flex-end" justifyContent="space-between">
+            <Text variant="small" color="$onTableMuted">
+              {t("nationalRank")}
+            </Text>
+            <Text variant="figure" numeric color="$onTable">
               {t("position", { position: formatInteger(nationalRank) })}
             </Text>
-            <Text variant="caption" color="$onTableMuted" textAlign="right">
-              {t("nationalRank")}
+            <Text variant="small" color="$onTableMuted">
+              {t("byRating")}
             </Text>
           </YStack>
         )}

@@ -6,7 +6,7 @@ export const GRAPH_HEIGHT = 196;
 export const GRAPH_PADDING = { top: 12, right: 20, bottom: 26, left: 40 };
 const RATING_MARGIN = 20;
 const DAYS_PER_WEEK = 7;
-const MIN_TICK_SPACING = 44;
+const MIN_TICK_SPACING = 40;
 const MIN_THRESHOLD_SPACING = 14;
 /** A week is about five points wide, so a touch this near a week with a change selects it. */
 const SNAP_DISTANCE = 10;

@@ -30,10 +30,11 @@ function hasDecidingSet({ result, setsFor, setsAgainst }: AthleteMatch): boolean
   return winnerLead === 1 && setsFor > 0 && setsAgainst > 0;
 }
 
+/** The last set is left out: no comeback is possible from the final score. */
 function getMaxSetDeficit({ sets }: AthleteMatch): number {
   let deficit = 0;
   let maxDeficit = 0;
-  for (const set of sets) {
+  for (const set of sets.slice(0, -1)) {
     deficit += getSetResult(set) === "L" ? 1 : -1;
     maxDeficit = Math.max(maxDeficit, deficit);
   }
