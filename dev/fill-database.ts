@@ -3,7 +3,7 @@ import { addCalendarDays, getWeekStart } from "@set-a-set/domain";
 import { createFederationSource, getToday } from "@set-a-set/operator";
 import { stringify } from "csv-stringify/sync";
 import { importCsvTexts, runCheckedImport } from "./checked-import";
-import { startFederationSite, type RunningFederationSite } from "./federation/site/server";
+import { FederationSite } from "./federation/site/federation-site";
 import type { World } from "./federation/world/types";
 
 export interface FillOptions {
@@ -14,16 +14,23 @@ export interface FillOptions {
   reportStep?: (description: string) => void;
 }
 
+/** Never resolved: the stand-in's own `fetch` answers for it. */
+const STAND_IN_ORIGIN = "http://stand-in.test";
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 async function importWeek(
   database: Database,
-  site: RunningFederationSite,
+  site: FederationSite,
   weeksAgo: number,
 ): Promise<void> {
   const getNow = (): Date => new Date(Date.now() - weeksAgo * WEEK_MS);
   site.setDate(getToday(getNow()));
-  const source = createFederationSource({ origin: site.origin, paceMs: 0, fetch, getNow });
+  const source = createFederationSource({
+    origin: STAND_IN_ORIGIN,
+    paceMs: 0,
+    fetch: site.fetch,
+    getNow,
+  });
   await runCheckedImport({ database, source, getNow });
 }
 
@@ -42,8 +49,11 @@ export async function fillDatabase(
   database: Database,
   { size, weekCount, reportStep }: FillOptions,
 ): Promise<void> {
-  const steps: [description: string, run: (site: RunningFederationSite) => Promise<void>][] = [
-    ["Importing the stand-in federation up to last week", (site) => importWeek(database, site, 1)],
+  const steps: [description: string, run: (site: FederationSite) => Promise<void>][] = [
+    [
+      "Importing the stand-in's history (once, in under a minute)",
+      (site) => importWeek(database, site, 1),
+    ],
     ["Importing this week", (site) => importWeek(database, site, 0)],
     ["Importing the clubs' cities", (site) => importClubCities(database, site.world)],
   ];
@@ -57,13 +67,9 @@ export async function fillDatabase(
 
   const date = getToday(new Date());
   const firstWeek = addCalendarDays(getWeekStart(date), -7 * weekCount);
-  const site = await startFederationSite({ size, date, firstWeek });
-  try {
-    for (const [description, run] of pendingSteps) {
-      reportStep?.(description);
-      await run(site);
-    }
-  } finally {
-    await site.close();
+  const site = new FederationSite({ size, date, firstWeek });
+  for (const [description, run] of pendingSteps) {
+    reportStep?.(description);
+    await run(site);
   }
 }

@@ -1,0 +1,35 @@
+import { defineConfig } from "@playwright/test";
+import { exitWithError } from "./dev/exit";
+import { findChromium } from "./dev/find-chromium";
+
+function requireChromium(): string {
+  try {
+    return findChromium();
+  } catch (error) {
+    return exitWithError(error);
+  }
+}
+
+export default defineConfig({
+  testDir: "test",
+  testMatch: "**/*.spec.ts",
+  globalSetup: "./test/flows/support/global-setup.ts",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: "list",
+  timeout: 90_000,
+  // Longer than the app's 10 s request timeout, which some flows wait out.
+  expect: { timeout: 20_000 },
+  use: {
+    browserName: "chromium",
+    launchOptions: { executablePath: requireChromium() },
+    viewport: { width: 360, height: 740 },
+    hasTouch: true,
+    isMobile: true,
+    locale: "en-US",
+    timezoneId: "America/Sao_Paulo",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});
