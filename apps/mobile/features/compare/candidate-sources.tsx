@@ -1,8 +1,8 @@
 import { useAthletes, useSearch, useStandings } from "@set-a-set/api-client";
 import {
+  fitCategory,
   GENDERS,
   getCategories,
-  isCategoryOf,
   sortAthletes,
   type AthleteRow,
   type Category,
@@ -56,7 +56,7 @@ export function DivisionCandidates({
   referenceAthlete,
   ...selection
 }: SelectionProps & { referenceAthlete: AthleteRow | undefined }): ReactNode {
-  const { t } = useTranslation(["common", "compare"]);
+  const { t } = useTranslation(["common", "ranking"]);
   const [division, setDivision] = useState<Division>({
     gender: referenceAthlete?.gender ?? "M",
     category: referenceAthlete?.category ?? "A",
@@ -64,15 +64,14 @@ export function DivisionCandidates({
   const standings = useStandings(division);
 
   function handleGenderChange(gender: Gender): void {
-    const category = isCategoryOf(gender, division.category) ? division.category : "A";
-    setDivision({ ...division, gender, category });
+    setDivision({ ...division, gender, category: fitCategory(gender, division.category) });
   }
 
   return (
     <CandidateList
       athletes={standings.data?.athletes ?? []}
       resource={standings}
-      emptyTitle={t("compare:picker.emptyDivision")}
+      emptyTitle={t("ranking:division.empty")}
       onEndReached={standings.loadMore}
       header={
         <ChipRow>

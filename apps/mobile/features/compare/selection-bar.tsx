@@ -1,9 +1,8 @@
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT, shortenPersonName } from "@set-a-set/domain";
-import { Button, Chip, Column, View } from "@set-a-set/ui";
+import { Button, Chip, ChipScroller, Column, View } from "@set-a-set/ui";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { AthleteLookup } from "@/lib/athletes/use-athlete-lookups";
 
@@ -39,20 +38,10 @@ export function SelectionBar({ selection, onRemove, onConfirm }: SelectionBarPro
       borderColor="$borderColor"
       paddingBottom={insets.bottom}
     >
-      <Column paddingVertical="$2" gap="$2">
-        {selection.length > 0 && (
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
-          >
-            {selection.map(renderChip).reverse()}
-          </ScrollView>
-        )}
+      <Column paddingHorizontal="$4" paddingVertical="$2" gap="$2">
+        {selection.length > 0 && <ChipScroller>{selection.map(renderChip).reverse()}</ChipScroller>}
         <Button
           variant="primary"
-          marginHorizontal="$4"
           disabled={!isValid}
           label={
             isValid

@@ -1,9 +1,9 @@
-import { ATHLETE_ORDERS, isCategoryOf, type Gender } from "@set-a-set/domain";
+import { ATHLETE_ORDERS } from "@set-a-set/domain";
 import { ChipRow } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CategoryFilter, GenderFilter } from "@/components/filters";
 import { SelectChip } from "@/components/select-chip";
+import { DivisionFilters } from "@/features/search/division-filters";
 import type { FollowQuery } from "./use-followed-athletes";
 
 interface FollowFiltersProps {
@@ -13,12 +13,6 @@ interface FollowFiltersProps {
 
 export function FollowFilters({ query, onChange }: FollowFiltersProps): ReactNode {
   const { t } = useTranslation("follows");
-
-  function handleGenderChange(gender: Gender | undefined): void {
-    const keepsCategory = !gender || isCategoryOf(gender, query.category ?? "");
-    onChange({ ...query, gender, category: keepsCategory ? query.category : undefined });
-  }
-
   return (
     <ChipRow>
       <SelectChip
@@ -27,12 +21,7 @@ export function FollowFilters({ query, onChange }: FollowFiltersProps): ReactNod
         value={query.order}
         onChange={(order) => onChange({ ...query, order })}
       />
-      <GenderFilter value={query.gender} onChange={handleGenderChange} />
-      <CategoryFilter
-        gender={query.gender}
-        value={query.category}
-        onChange={(category) => onChange({ ...query, category })}
-      />
+      <DivisionFilters value={query} onChange={(filter) => onChange({ ...query, ...filter })} />
     </ChipRow>
   );
 }

@@ -9,15 +9,13 @@ import { RecordBadge } from "@/features/matchup/record-badge";
 import { MissingHistoryRow } from "@/features/matchup/status-row";
 import type { Matchup } from "@/features/matchup/use-matchup";
 
-const VISIBLE_MEETING_COUNT = 2;
-
 interface MeetingRowsProps {
   myId: string;
   opponentId: string;
   matchup: Matchup;
 }
 
-/** My record against the opponent, which opens head-to-head, and our latest meetings. */
+/** My record against the opponent, which opens head-to-head, and our latest meeting. */
 export function MeetingRows({
   myId,
   opponentId,
@@ -25,16 +23,16 @@ export function MeetingRows({
 }: MeetingRowsProps): ReactNode {
   const { t } = useTranslation("groupSheet");
   if (!meetings) return <MissingHistoryRow title={t("meetings")} isLoading={isLoading} />;
-  const hasMet = meetings.matches.length > 0;
+  const [lastMeeting] = meetings.matches;
   return (
     <>
       <RouteLink href={getHeadToHeadHref(myId, opponentId)}>
-        <ListRow borderBottomWidth={hasMet ? 0 : 1}>
+        <ListRow borderBottomWidth={lastMeeting ? 0 : 1}>
           <Text variant="small" strong flex={1}>
             {t("meetings")}
           </Text>
-          {hasMet ? (
-            <RecordBadge record={meetings} minWidth={64} />
+          {lastMeeting ? (
+            <RecordBadge record={meetings} minWidth={72} />
           ) : (
             <Text variant="small" muted>
               {t("neverMet")}
@@ -43,9 +41,7 @@ export function MeetingRows({
           <Icon icon={ChevronRight} color="muted" size={18} />
         </ListRow>
       </RouteLink>
-      {meetings.matches.slice(0, VISIBLE_MEETING_COUNT).map((entry) => (
-        <MatchRow key={entry.match.id} entry={entry} subject="competition" />
-      ))}
+      {lastMeeting && <MatchRow entry={lastMeeting} subject="competition" />}
     </>
   );
 }

@@ -32,22 +32,22 @@ function Affiliation({ athlete: { state, club } }: { athlete: AthleteRow }): Rea
 
 function OpponentHeader({ opponent, action }: Omit<OpponentCardProps, "me">): ReactNode {
   return (
-    <YStack paddingLeft="$4" paddingVertical="$1" backgroundColor="$accentSoft">
+    <YStack paddingLeft="$4" paddingBottom="$1" backgroundColor="$accentSoft">
       <XStack alignItems="flex-start" paddingRight="$1">
         <RouteLink href={`/athletes/${opponent.id}`}>
-          <Touchable flex={1} paddingVertical="$1">
+          <Touchable flex={1} paddingTop="$2">
             <Text variant="heading" role="heading" aria-level={2}>
               {opponent.name}
             </Text>
           </Touchable>
         </RouteLink>
-        {action}
+        <View paddingTop="$1">{action}</View>
       </XStack>
       <XStack alignItems="center" gap="$2" paddingRight="$4">
         <Text variant="figure" numeric>
           {opponent.rating}
         </Text>
-        <WeeklyChange athlete={opponent} />
+        <WeeklyChange athlete={opponent} hasBackground />
         <Affiliation athlete={opponent} />
       </XStack>
     </YStack>

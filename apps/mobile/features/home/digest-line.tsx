@@ -1,5 +1,5 @@
 import { shortenPersonName, type AthleteRow } from "@set-a-set/domain";
-import { Disclosure, Icon, Text, YStack } from "@set-a-set/ui";
+import { Disclosure, Icon, Text, XStack, YStack } from "@set-a-set/ui";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,10 +27,6 @@ export function DigestLine({ icon, title, entries }: DigestLineProps): ReactNode
   const { t } = useTranslation("home");
   if (entries.length === 0) return null;
   const remainder = entries.length - SUMMARY_ENTRY_COUNT;
-  const list = entries
-    .slice(0, SUMMARY_ENTRY_COUNT)
-    .map(({ athlete, detail }) => `${shortenPersonName(athlete.name)} ${detail}`)
-    .join(", ");
 
   return (
     <Disclosure
@@ -38,12 +34,26 @@ export function DigestLine({ icon, title, entries }: DigestLineProps): ReactNode
         <>
           <Icon icon={icon} color="accent" />
           <YStack flex={1}>
-            <Text variant="caption" muted>
-              {title}
-            </Text>
-            <Text variant="small" strong>
-              {remainder > 0 ? t("digest.truncatedList", { list, remainder }) : list}
-            </Text>
+            <XStack gap="$2">
+              <Text variant="caption" muted flex={1}>
+                {title}
+              </Text>
+              {remainder > 0 && (
+                <Text variant="caption" muted>
+                  {t("digest.remainder", { remainder })}
+                </Text>
+              )}
+            </XStack>
+            {entries.slice(0, SUMMARY_ENTRY_COUNT).map(({ athlete, detail }) => (
+              <XStack key={athlete.id} gap="$2">
+                <Text variant="small" strong flex={1}>
+                  {shortenPersonName(athlete.name)}
+                </Text>
+                <Text variant="small" fontWeight="700" numeric>
+                  {detail}
+                </Text>
+              </XStack>
+            ))}
           </YStack>
         </>
       }

@@ -8,7 +8,7 @@ import { RecordBadge } from "./record-badge";
 import { MissingHistoryRow, StatusRow } from "./status-row";
 import type { Matchup } from "./use-matchup";
 
-const COLUMN_WIDTH = 64;
+const COLUMN_WIDTH = 72;
 /** The row's gutter plus the summary's chevron, so that the columns line up with the totals. */
 const ROW_END_PADDING = 46;
 
@@ -19,11 +19,11 @@ interface ColumnLabels {
 
 function TotalColumn({ name, record }: { name: string; record: WinLossRecord }): ReactNode {
   return (
-    <YStack minWidth={COLUMN_WIDTH} maxWidth="30%" gap="$0.5" alignSelf="flex-end">
+    <YStack width={COLUMN_WIDTH} gap="$0.5" alignSelf="flex-end">
       <Text variant="caption" muted textAlign="center">
         {name}
       </Text>
-      <RecordBadge record={record} />
+      <RecordBadge record={record} paddingHorizontal={0} />
     </YStack>
   );
 }

@@ -7,7 +7,6 @@ import {
   TableCard,
   Text,
   Touchable,
-  View,
   XStack,
   YStack,
 } from "@set-a-set/ui";
@@ -63,17 +62,10 @@ function RatingSummary({ athlete }: { athlete: AthleteRow }): ReactNode {
           </Text>
         </XStack>
         <XStack alignItems="center" flexWrap="wrap" columnGap="$2">
-          <Text variant="display" numeric color="$onTable">
+          <Text variant="display" maxFontSizeMultiplier={1.4} numeric color="$onTable">
             {athlete.rating}
           </Text>
-          <View
-            paddingHorizontal="$2"
-            paddingVertical="$0.5"
-            borderRadius="$2"
-            backgroundColor="$subtle"
-          >
-            <WeeklyChange athlete={athlete} />
-          </View>
+          <WeeklyChange athlete={athlete} hasBackground />
           {athlete.nationalRank !== null && (
             <YStack flex={1} minWidth={72} alignItems="flex-end">
               <Text variant="title" numeric color="$onTable">

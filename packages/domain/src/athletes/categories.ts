@@ -25,6 +25,11 @@ export function isCategoryOf(gender: Gender, value: string): value is Category {
   return getCategories(gender).some((category) => category === value);
 }
 
+/** Returns `category`, or "A" when `gender` does not have it. */
+export function fitCategory(gender: Gender, category: Category): Category {
+  return isCategoryOf(gender, category) ? category : "A";
+}
+
 export function isHigherCategory(category: Category, other: Category): boolean {
   return CATEGORIES.indexOf(category) < CATEGORIES.indexOf(other);
 }

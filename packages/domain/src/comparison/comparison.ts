@@ -9,6 +9,7 @@ import {
   type WinLossRecord,
 } from "../history/match-record";
 import { findMeetings } from "../history/meetings";
+import { findPeakSnapshot, findSnapshotInEffect } from "../history/snapshots";
 import { orientMatches } from "../matches/athlete-match";
 import { calculateStatistic } from "../statistics/statistics";
 
@@ -71,7 +72,7 @@ function calculateTrend({ snapshots }: AthleteHistory): number | null {
   const newest = snapshots.at(-1);
   if (!first || !newest || first === newest) return null;
   const startWeek = addCalendarDays(newest.weekStart, -7 * TREND_WEEK_COUNT);
-  const start = snapshots.findLast(({ weekStart }) => weekStart <= startWeek) ?? first;
+  const start = findSnapshotInEffect(snapshots, startWeek) ?? first;
   return newest.rating - start.rating;
 }
 
@@ -81,12 +82,12 @@ function calculateFigures(
   meetingsRow: MeetingsRow,
 ): Record<FigureName, Figure | null> {
   const matches = orientMatches(history?.matches ?? [], athlete.id);
-  const ratings = history?.snapshots.map(({ rating }) => rating);
+  const peak = findPeakSnapshot(history?.snapshots ?? []);
   return {
     rating: { kind: "rating", value: athlete.rating },
     weeklyChange: createChangeFigure(athlete, athlete.weeklyChange),
     trend: createChangeFigure(athlete, history ? calculateTrend(history) : null),
-    peak: ratings ? { kind: "rating", value: Math.max(athlete.rating, ...ratings) } : null,
+    peak: peak ? { kind: "rating", value: peak.rating } : null,
     lastTen: createRecordFigure(parseForm(athlete.form)),
     meetings: createRecordFigure(countRecord(meetingsRow.flatMap((cell) => cell?.matches ?? []))),
     winRate: createRateFigure(countRecord(matches)),
