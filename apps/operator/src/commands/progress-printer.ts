@@ -23,7 +23,7 @@ function formatProgress(progress: Progress, phase: Phase, time: number): string 
   const measuredCount = completedCount - phase.startCount;
   if (measuredCount <= 0 || completedCount >= totalCount) return line;
   const remainingMs = ((time - phase.startTime) / measuredCount) * (totalCount - completedCount);
-  return `${line}, about ${formatDistanceStrict(0, remainingMs)} left`;
+  return `${line}, about ${formatDistanceStrict(0, Math.max(remainingMs, MIN_INTERVAL_MS))} left`;
 }
 
 /** Prints a line when a phase starts, then less and less often, so that a log of days stays short. */

@@ -21,6 +21,8 @@ export interface Rejection extends Located {
 
 export interface RejectionRecord extends Rejection {
   kind: "rejection";
+  /** Set for a rating list's row: the athlete is still listed, and keeps their stored values. */
+  listedAthleteId?: number;
 }
 
 /** A row of a rating list or of an athletes file. */

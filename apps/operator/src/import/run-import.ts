@@ -146,7 +146,10 @@ export function runImport(options: ImportOptions): Promise<RunReport> {
       await stageRun(run);
       await publishRun(run);
     } catch (error) {
-      await failRun(run, error);
+      await failRun(run, error).catch(() => {
+        const message = "The connection to PostgreSQL was lost: run the same command again.";
+        throw new Error(message, { cause: error });
+      });
     }
     await run.flushRejections();
     const [report] = await listRunReports(connection, 1);

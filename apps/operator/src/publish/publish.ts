@@ -15,7 +15,7 @@ import {
   linkNewlyListedAthletes,
   verifyStagedAthletes,
 } from "./matches/link-athletes";
-import { resolveMatchIds } from "./matches/match-identity";
+import { replaceDerivedIds, resolveMatchIds } from "./matches/match-identity";
 import { mergeMatches } from "./matches/merge-matches";
 import { fitProfileMatches } from "./profiles/profile-matches";
 import { backfillSnapshots } from "./profiles/rating-history";
@@ -48,9 +48,11 @@ async function publishAthleteData(context: PublishContext): Promise<ChangeCounts
 async function publishMatchData(context: PublishContext): Promise<ChangeCounts> {
   await verifyStagedAthletes(context);
   await resolveCompetitionIds(context);
+  const identifiedCount = await replaceDerivedIds(context);
   await resolveMatchIds(context);
   await rejectRepeatedRows(context, "staged_matches", ["id"], "match");
   return {
+    "matches identified": identifiedCount,
     "names completed": await completeNamesFromEvents(context),
     "competitions changed": await publishCompetitions(context),
     "match sides linked": await linkNewlyListedAthletes(context),

@@ -22,7 +22,7 @@ interface Batch {
 }
 
 function prepareBatch(context: StagingContext, records: readonly ImportRecord[]): Batch {
-  const validatedRecords = records.map(context.validateRecord);
+  const validatedRecords = records.flatMap(context.validateRecord);
   const rowsByTable = new Map<StagingTable, ColumnValues[]>();
   for (const record of validatedRecords) {
     for (const { table, values } of convertToStagedRows(record, context.today)) {

@@ -137,8 +137,10 @@ function convertProfile({ athleteId, name, state, events, matches }: ProfileReco
 /** Converts a validated `record` to its rows in the staging tables. */
 export function convertToStagedRows(record: ImportRecord, today: CalendarDay): StagedRow[] {
   switch (record.kind) {
-    case "rejection":
-      return [];
+    case "rejection": {
+      const id = record.listedAthleteId;
+      return id === undefined ? [] : [{ table: "staged_rejected_athletes", values: { id } }];
+    }
     case "athlete":
       return [{ table: "staged_athletes", values: convertAthlete(record, today) }];
     case "club":

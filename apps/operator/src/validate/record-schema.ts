@@ -83,14 +83,15 @@ export function createRecordSchema(latestDay: CalendarDay): z.ZodType<ImportReco
         active: z.boolean().optional(),
         week: week.optional(),
       })
-      .refine(
-        (athlete) => isCategoryOf(athlete.gender, athlete.category),
-        "category must be A to J for gender F",
-      ),
+      .check(({ value, issues }) => {
+        if (isCategoryOf(value.gender, value.category)) return;
+        const message = `category must be A to J for gender F, received ${String(value.category)}`;
+        issues.push({ code: "custom", input: value, message });
+      }),
     z.object({
       kind: z.literal("club"),
       location,
-      name: createTextSchema("name").refine(parseClubLabel, "name has no letter or digit"),
+      name: createTextSchema("name").refine(parseClubLabel, "name has no Latin letter or digit"),
       state,
       city: createTextSchema("city").optional(),
     }),

@@ -5,6 +5,7 @@ const STAGING_TABLE_COLUMNS = {
   staged_athletes: `
     id integer, name text, gender text, club_id text collate "C", club_name text, club_state text,
     state text, category text, rating integer, active boolean, week_start date`,
+  staged_rejected_athletes: "id integer",
   staged_ratings: "athlete_id integer, week_start date, rating integer, category text",
   staged_matches: `
     id text collate "C", play_order bigint, date date, event_category text, phase text,

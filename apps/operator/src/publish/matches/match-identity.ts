@@ -80,13 +80,16 @@ const FILL_MISSING_IDS = sql`
   where unidentified.row_order = staged.row_order
 `;
 
+/** Returns the number of stored matches that took the id of a staged one. */
+export async function replaceDerivedIds(context: PublishContext): Promise<number> {
+  const hasDerivedIds = await hasRows(context, sql`select from matches where ${HAS_DERIVED_ID}`);
+  return hasDerivedIds ? executeStatement(context, REPLACE_DERIVED_IDS) : 0;
+}
+
 /** Gives every staged match the id of the stored match that it repeats, or a new one. */
 export async function resolveMatchIds(context: PublishContext): Promise<void> {
   if (await hasRows(context, ANONYMIZED_COMPETITIONS)) {
     await executeStatement(context, RESTORE_ANONYMIZED_IDS);
-  }
-  if (await hasRows(context, sql`select from matches where ${HAS_DERIVED_ID}`)) {
-    await executeStatement(context, REPLACE_DERIVED_IDS);
   }
   if (await hasRows(context, sql`select from staged_matches where id is null`)) {
     await executeStatement(context, FILL_MISSING_IDS);

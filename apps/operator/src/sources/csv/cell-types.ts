@@ -18,10 +18,20 @@ export interface CellType<Value> {
 /** A sign, digits that may be grouped in thousands, and a fraction of zeros only. */
 const FORMATTED_INTEGER = /^([-+−–]?)\s?([1-9]\d{0,2}([.,\s'’])\d{3}(?:\3\d{3})*|\d+)(?:[.,]0+)?$/;
 
+const EXPONENT_NOTATION = /^[-+]?\d[.,](\d+)e\+?(\d+)$/i;
+
+/** "1.420E+03" is 1420, but "1.42E+03" may have lost a digit. */
+function parseExponentNotation(text: string): number | undefined {
+  const [, fraction, exponent] = EXPONENT_NOTATION.exec(text) ?? [];
+  const value = Number(text.replace(",", "."));
+  const hasEveryDigit = fraction !== undefined && fraction.length >= Number(exponent);
+  return hasEveryDigit && Number.isInteger(value) ? value : undefined;
+}
+
 function parseInteger(text: string): number | undefined {
-  if (/^\d+$/.test(text)) return Number(text);
+  if (/^-?\d+$/.test(text)) return Number(text);
   const [, sign, digits] = FORMATTED_INTEGER.exec(text) ?? [];
-  if (digits === undefined) return undefined;
+  if (digits === undefined) return parseExponentNotation(text);
   const magnitude = Number(digits.replace(/\D/g, ""));
   return sign === "" || sign === "+" ? magnitude : -magnitude;
 }

@@ -1,13 +1,13 @@
 import { splitWords } from "@set-a-set/domain";
 import { CsvError } from "csv-parse";
 import { FILE_KINDS, type FileKind } from "./file-kinds";
-import { readCells } from "./read-cells";
+import { countLines, readCells } from "./read-cells";
 
 export interface Header {
   kind: FileKind;
   delimiter: string;
-  /** The number of rows above the header, such as a title. */
-  rowIndex: number;
+  /** Above 1 when a title precedes the header. */
+  lineNumber: number;
   cells: readonly string[];
   columnIndexes: ReadonlyMap<string, number>;
 }
@@ -43,12 +43,13 @@ async function readFirstRows(path: string, delimiter: string): Promise<string[][
 
 async function listCandidates(path: string, delimiter: string): Promise<Header[]> {
   const rows = await readFirstRows(path, delimiter);
-  return rows.flatMap((cells, rowIndex) =>
-    FILE_KINDS.map((kind) => {
+  return rows.flatMap((cells, rowIndex) => {
+    const lineNumber = rows.slice(0, rowIndex).reduce((sum, row) => sum + countLines(row), 1);
+    return FILE_KINDS.map((kind) => {
       const columnIndexes = findColumnIndexes(kind, cells);
-      return { kind, delimiter, rowIndex, cells, columnIndexes };
-    }),
-  );
+      return { kind, delimiter, lineNumber, cells, columnIndexes };
+    });
+  });
 }
 
 function listMissingColumns({ kind, columnIndexes }: Header): string[] {

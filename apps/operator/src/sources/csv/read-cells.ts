@@ -15,10 +15,19 @@ async function* decodeUtf8(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<st
   yield decoder.decode();
 }
 
-/** Streams every row of the file, empty ones included. */
-export function readCells(path: string, delimiter: string): CellStream {
+/** Returns how many lines of the file a row takes: a quoted cell may hold line breaks. */
+export function countLines(cells: readonly string[]): number {
+  return cells.reduce(
+    (count, cell) => (cell.includes("\n") ? count + cell.split("\n").length - 1 : count),
+    1,
+  );
+}
+
+/** Streams the file's rows from `firstLineNumber` on, empty ones included. */
+export function readCells(path: string, delimiter: string, firstLineNumber = 1): CellStream {
   const parser = parse({
     delimiter,
+    from_line: firstLineNumber,
     record_delimiter: ["\r\n", "\n", "\r"],
     relax_column_count: true,
     relax_quotes: true,

@@ -3,7 +3,7 @@ import type { ImportRecord } from "../../import/records";
 import { CsvRow, InvalidRowError } from "./csv-row";
 import { DateCellType } from "./date-cell";
 import type { Header } from "./find-header";
-import { readCells } from "./read-cells";
+import { countLines, readCells } from "./read-cells";
 
 const BATCH_SIZE = 1000;
 
@@ -19,16 +19,8 @@ function isBlank(cell: string): boolean {
   return cell.trim() === "";
 }
 
-function countLines(cells: readonly string[]): number {
-  return cells.reduce(
-    (count, cell) => (cell.includes("\n") ? count + cell.split("\n").length - 1 : count),
-    1,
-  );
-}
-
-/** Pasting files together repeats the header. */
-function isDataRow(cells: readonly string[], header: Header): boolean {
-  return !cells.every(isBlank) && !header.cells.every((name, index) => name === cells[index]);
+function isHeaderRow(cells: readonly string[], header: Header): boolean {
+  return header.cells.every((name, index) => name === cells[index]);
 }
 
 function readRecord(
@@ -56,16 +48,15 @@ export async function* readRecords(
   today: CalendarDay,
   reportBytesRead: (byteCount: number) => void,
 ): AsyncGenerator<ImportRecord[]> {
-  const { rows, getBytesRead } = readCells(path, header.delimiter);
+  const { rows, getBytesRead } = readCells(path, header.delimiter, header.lineNumber);
   const dateType = new DateCellType(today);
   let batch: ImportRecord[] = [];
-  let rowIndex = 0;
-  let lineNumber = 1;
+  let lineNumber = header.lineNumber;
   for await (const cells of rows) {
-    if (rowIndex > header.rowIndex && isDataRow(cells, header)) {
+    // Files that were pasted together repeat the header.
+    if (!cells.every(isBlank) && !isHeaderRow(cells, header)) {
       batch.push(readRecord(`${label}, line ${lineNumber}`, cells, header, dateType));
     }
-    rowIndex += 1;
     lineNumber += countLines(cells);
     if (batch.length === BATCH_SIZE) {
       yield batch;
