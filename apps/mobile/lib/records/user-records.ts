@@ -1,4 +1,4 @@
-import { EVENT_WEIGHTS, type EventLevel } from "@set-a-set/domain";
+import { compareText, EVENT_WEIGHTS, type EventLevel } from "@set-a-set/domain";
 import * as v from "valibot";
 
 export const MAX_FOLLOW_COUNT = 50;
@@ -71,12 +71,10 @@ export function sortRecords(records: UserRecords): UserRecords {
   return {
     ...records,
     follows: [...records.follows].sort(
-      (left, right) =>
-        Date.parse(left.addedAt) - Date.parse(right.addedAt) || compareIds(left, right),
+      (left, right) => compareText(left.addedAt, right.addedAt) || compareIds(left, right),
     ),
     notes: [...records.notes].sort(
-      (left, right) =>
-        Date.parse(right.updatedAt) - Date.parse(left.updatedAt) || compareIds(left, right),
+      (left, right) => compareText(right.updatedAt, left.updatedAt) || compareIds(left, right),
     ),
   };
 }

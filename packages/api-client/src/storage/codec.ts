@@ -1,10 +1,11 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
 import { yieldToEventLoop } from "../sleep";
+import { convertToColumns, convertToItems, type Columns } from "./columns";
 
 /** Characters of JSON that are compressed or decompressed in one task. */
 const SEGMENT_LENGTH = 96_000;
-/** Shorter arrays are not measured, which keeps the many small ones cheap. */
+/** A shorter array compresses better together with the rest of the value. */
 const MIN_SEGMENTED_ITEM_COUNT = 20;
 
 /** Replaces a long array, and holds the `slice` bounds of its segments. */
@@ -47,17 +48,15 @@ export async function encodeValue(value: unknown): Promise<string> {
   const segments: unknown[][] = [];
   const rootJson = JSON.stringify(value, (_key, child: unknown): unknown => {
     if (!Array.isArray(child) || child.length < MIN_SEGMENTED_ITEM_COUNT) return child;
-    const childSegments = splitArray(child);
-    if (childSegments.length === 1) return child;
     const start = segments.length;
-    segments.push(...childSegments);
+    segments.push(...splitArray(child));
     return { $segments: [start, segments.length] } satisfies SegmentRange;
   });
 
   const lines = [compressJson(rootJson)];
   for (const segment of segments) {
     await yieldToEventLoop();
-    lines.push(compressJson(JSON.stringify(segment)));
+    lines.push(compressJson(JSON.stringify(convertToColumns(segment))));
   }
   return lines.join("\n");
 }
@@ -66,9 +65,9 @@ export async function encodeValue(value: unknown): Promise<string> {
 export async function decodeValue(text: string): Promise<unknown> {
   await yieldToEventLoop();
   const [rootLine = "", ...segmentLines] = text.split("\n");
-  const segments: unknown[] = [];
+  const segments: unknown[][] = [];
   for (const line of segmentLines) {
-    segments.push(JSON.parse(decompressJson(line)));
+    segments.push(convertToItems(JSON.parse(decompressJson(line)) as Columns));
     await yieldToEventLoop();
   }
   return JSON.parse(decompressJson(rootLine), (_key, child: unknown) => {
