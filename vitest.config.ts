@@ -3,7 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     // `*.test.tsx` files are screen tests, which Jest runs under the iOS and Android presets.
-    include: ["{apps,packages,locales,dev,test}/**/*.test.ts"],
+    include: ["{apps,packages,locales,dev,bench,test}/**/*.test.ts"],
     setupFiles: ["test/support/seed-property-tests.ts"],
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -24,7 +24,8 @@ async function importWeek(
   weeksAgo: number,
 ): Promise<void> {
   const getNow = (): Date => new Date(Date.now() - weeksAgo * WEEK_MS);
-  site.setDate(getToday(getNow()));
+  // On a Sunday the site would show half an event, so it stays on Monday.
+  site.setDate(getWeekStart(getToday(getNow())));
   const source = createFederationSource({
     origin: STAND_IN_ORIGIN,
     paceMs: 0,

@@ -14,7 +14,7 @@ const LONG_NAME_LENGTH = 58;
 
 /** Registry offices spell one name in many ways. */
 const RESPELLINGS: [pattern: RegExp, replacement: string][] = [
-  [/I/, "Y"],
+  [/I(?=L|V|MAR|EL|AN)/, "Y"],
   [/V/, "W"],
   [/C(?=[AOL])/, "K"],
   [/(?<=[AEIOU])S(?=[AEIOU])/, "Z"],
