@@ -6,6 +6,7 @@ import { ApiError } from "./http/api-error";
 import { negotiateEncoding, sendBody } from "./http/encoded-body";
 import type { ApiEnv } from "./http/router";
 import { encodeJson } from "./http/send-json";
+import { serveCachedResponses } from "./middleware/cached-responses";
 import { DEFAULT_RATE_LIMIT_PER_MINUTE, limitRate } from "./middleware/rate-limit";
 import { rejectWrites } from "./middleware/read-only";
 import { logRequests } from "./middleware/request-log";
@@ -56,6 +57,7 @@ export function createApp(routes: OpenAPIHono<ApiEnv>, options: AppOptions): Hon
   app.use(setSecurityHeaders(webApp?.inlineScriptHashes ?? []));
   if (rateLimitPerMinute > 0) app.use(limitRate({ rateLimitPerMinute, trustedProxies, clock }));
   app.use(rejectWrites);
+  app.use("/api/*", serveCachedResponses(store));
   app.use((context, next) => {
     context.set("store", store);
     return next();

@@ -14,6 +14,8 @@ export interface Dataset {
   hiddenAthleteIds: ReadonlySet<number>;
   competitionsById: ReadonlyMap<string, Competition>;
   responseCache: ResponseCache;
+  /** Filled as rows are served. */
+  rowJsonById: Map<string, string>;
   /** Returns the serialized DirectoryPayload, compressed at most once for each `encoding`. */
   getDirectoryBody: (encoding: Encoding) => Promise<EncodedBody>;
 }

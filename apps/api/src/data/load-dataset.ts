@@ -116,6 +116,7 @@ export async function loadDataset(database: Database): Promise<Dataset> {
     hiddenAthleteIds: new Set(hiddenAthletes.map((row) => row.athlete_id)),
     competitionsById: new Map(competitions.map((competition) => [competition.id, competition])),
     responseCache: createResponseCache(),
+    rowJsonById: new Map(),
     getDirectoryBody: createDirectoryEncoder(payload),
   };
 }

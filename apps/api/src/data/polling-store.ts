@@ -1,6 +1,7 @@
 import type { Database } from "@set-a-set/database";
 import type { LatestSync } from "@set-a-set/domain";
 import type { Logger } from "pino";
+import type { EncodedBody } from "../http/encoded-body";
 import { createUnavailableError, StaleDatasetError, type Dataset } from "./dataset";
 import type { DatasetStore } from "./dataset-store";
 import { loadDataset } from "./load-dataset";
@@ -51,6 +52,10 @@ export class PollingStore implements DatasetStore {
           throw createUnavailableError(error);
       }
     }
+  }
+
+  getCachedBody(cacheKey: string): EncodedBody | undefined {
+    return this.state?.dataset.responseCache.get(cacheKey);
   }
 
   getLatestSync(): LatestSync | null {

@@ -1,10 +1,14 @@
 import { LRUCache } from "lru-cache";
-import type { EncodedBody } from "./encoded-body";
+import type { EncodedBody, Encoding } from "./encoded-body";
 
 export type ResponseCache = LRUCache<string, EncodedBody>;
 
 const MAX_CACHE_BYTES = 24 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 512;
+
+export function createCacheKey(url: string, encoding: Encoding): string {
+  return `${encoding} ${url}`;
+}
 
 export function createResponseCache(): ResponseCache {
   return new LRUCache({

@@ -8,6 +8,7 @@ import {
   type EncodedBody,
   type Encoding,
 } from "./encoded-body";
+import { createCacheKey } from "./response-cache";
 import type { ApiEnv } from "./router";
 
 export type JsonResponse<Body> = Response & TypedResponse<Body, 200, "json">;
@@ -25,18 +26,16 @@ export function sendEncodedJson<Body>(context: Context, body: EncodedBody): Json
  * Sends the result of `createBody` and caches it until the data version changes, so `createBody`
  * must depend on nothing but its dataset and the request's URL.
  */
-export async function sendCachedJson<Body>(
+export function sendCachedJson<Body>(
   context: Context<ApiEnv>,
   createBody: (dataset: Dataset) => Body | Promise<Body>,
+  serializeBody: (body: Body, dataset: Dataset) => string = (body) => JSON.stringify(body),
 ): Promise<JsonResponse<Body>> {
   const encoding = negotiateEncoding(context);
-  const cacheKey = `${encoding} ${context.req.url}`;
-  const body = await context.get("store").readDataset(async (dataset) => {
-    const cachedBody = dataset.responseCache.get(cacheKey);
-    if (cachedBody) return cachedBody;
-    const newBody = await encodeJson(await createBody(dataset), encoding);
-    dataset.responseCache.set(cacheKey, newBody);
-    return newBody;
+  return context.get("store").readDataset(async (dataset) => {
+    const json = serializeBody(await createBody(dataset), dataset);
+    const body = await encodeBody(Buffer.from(json), encoding, FAST_COMPRESSION);
+    dataset.responseCache.set(createCacheKey(context.req.url, encoding), body);
+    return sendEncodedJson(context, body);
   });
-  return sendEncodedJson(context, body);
 }

@@ -1,5 +1,5 @@
 import type { MiddlewareHandler } from "hono";
-import { routePath } from "hono/route";
+import { matchedRoutes } from "hono/route";
 import type { Logger } from "pino";
 
 /** Logs the route's pattern, never the URL, which holds search text and athlete ids. */
@@ -9,7 +9,8 @@ export function logRequests(logger: Logger): MiddlewareHandler {
     await next();
     const entry = {
       method: context.req.method,
-      route: routePath(context),
+      // Middleware is registered for every method, and routes only for GET.
+      route: matchedRoutes(context).find(({ method }) => method === "GET")?.path,
       status: context.res.status,
       durationMs: Math.round((performance.now() - startMs) * 10) / 10,
     };

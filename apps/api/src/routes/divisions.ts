@@ -1,6 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 import { isCategoryOf, listStandings } from "@set-a-set/domain";
 import { z } from "zod";
+import { serializeStandings } from "../http/list-json";
 import { createRouter, describeResponses } from "../http/router";
 import { sendCachedJson } from "../http/send-json";
 import { standingsSchema } from "../schemas/athletes";
@@ -22,5 +23,9 @@ export const divisionRoute = createRoute({
 });
 
 export const divisionRoutes = createRouter().openapi(divisionRoute, (context) =>
-  sendCachedJson(context, ({ directory }) => listStandings(directory, context.req.valid("query"))),
+  sendCachedJson(
+    context,
+    ({ directory }) => listStandings(directory, context.req.valid("query")),
+    serializeStandings,
+  ),
 );

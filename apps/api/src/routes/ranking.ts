@@ -1,6 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 import { listStandings } from "@set-a-set/domain";
 import { z } from "zod";
+import { serializeStandings } from "../http/list-json";
 import { createRouter, describeResponses } from "../http/router";
 import { sendCachedJson } from "../http/send-json";
 import { standingsSchema } from "../schemas/athletes";
@@ -15,5 +16,9 @@ export const rankingRoute = createRoute({
 });
 
 export const rankingRoutes = createRouter().openapi(rankingRoute, (context) =>
-  sendCachedJson(context, ({ directory }) => listStandings(directory, context.req.valid("query"))),
+  sendCachedJson(
+    context,
+    ({ directory }) => listStandings(directory, context.req.valid("query")),
+    serializeStandings,
+  ),
 );

@@ -1,6 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 import { MAX_SEARCH_RESULTS, searchAthletes } from "@set-a-set/domain";
 import { z } from "zod";
+import { serializeSearchResult } from "../http/list-json";
 import { createRouter, describeResponses } from "../http/router";
 import { sendCachedJson } from "../http/send-json";
 import { athleteRowSchema } from "../schemas/athletes";
@@ -35,5 +36,9 @@ export const searchRoute = createRoute({
 });
 
 export const searchRoutes = createRouter().openapi(searchRoute, (context) =>
-  sendCachedJson(context, ({ directory }) => searchAthletes(directory, context.req.valid("query"))),
+  sendCachedJson(
+    context,
+    ({ directory }) => searchAthletes(directory, context.req.valid("query")),
+    serializeSearchResult,
+  ),
 );

@@ -3,6 +3,7 @@ import type { AthleteRow } from "../athletes/athlete";
 import type { Gender } from "../athletes/categories";
 import type { Club } from "../athletes/club";
 import { ClubIndex } from "../clubs/club-index";
+import { groupBy } from "../collections/group-by";
 import { decodeAbsoluteRanking, decodeAthlete, type DirectoryPayload } from "./directory-payload";
 import { createRankCounter } from "./rank-counter";
 import { RankedLists } from "./ranked-lists";
@@ -27,18 +28,6 @@ export interface Directory {
 }
 
 const BATCH_SIZE = 1500;
-
-function groupByAthleteId(
-  entries: readonly AbsoluteRankingEntry[],
-): Map<string, AbsoluteRankingEntry[]> {
-  const groups = new Map<string, AbsoluteRankingEntry[]>();
-  for (const entry of entries) {
-    const group = groups.get(entry.athleteId);
-    if (group) group.push(entry);
-    else groups.set(entry.athleteId, [entry]);
-  }
-  return groups;
-}
 
 /** Builds the directory in batches and awaits `yieldToEventLoop` before each one. */
 export async function buildDirectory(
@@ -78,7 +67,7 @@ export async function buildDirectory(
     activeAthletes,
     clubsById,
     absoluteRankings,
-    absoluteRankingsByAthleteId: groupByAthleteId(absoluteRankings),
+    absoluteRankingsByAthleteId: groupBy(absoluteRankings, (entry) => entry.athleteId),
     rankedLists: new RankedLists(activeAthletes),
     searchIndex,
     clubIndex,

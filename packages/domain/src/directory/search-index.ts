@@ -10,10 +10,21 @@ const WHOLE_WORD_BONUS = 1;
 
 const FEDERATION_NUMBER = /^0*[1-9]\d{0,9}$/;
 
-function raiseScores(scores: Uint8Array, athleteIndexes: readonly number[], score: number): void {
+export interface TermMatches {
+  /** For each athlete index, NO_MATCH or a score that is higher for a better match. */
+  scores: Uint8Array;
+  maxScore: number;
+  /** An upper bound: an athlete counts once for each matching word. */
+  matchCount: number;
+}
+
+function addMatches(matches: TermMatches, athleteIndexes: readonly number[], score: number): void {
+  const { scores } = matches;
   for (const index of athleteIndexes) {
     if ((scores[index] ?? NO_MATCH) < score) scores[index] = score;
   }
+  matches.maxScore = Math.max(matches.maxScore, score);
+  matches.matchCount += athleteIndexes.length;
 }
 
 /** Finds athletes by the words of their name and club, and by federation number. */
@@ -32,27 +43,28 @@ export class SearchIndex {
     if (club) (this.rostersByClub.get(club) ?? this.addClub(club)).push(index);
   }
 
-  /** Returns, for each athlete index, NO_MATCH or a score that is higher for a better match. */
-  scoreTerm(term: string): Uint8Array {
+  matchTerm(term: string): TermMatches {
     const scores = new Uint8Array(this.federationNumbers.length);
+    const matches = { scores, maxScore: NO_MATCH, matchCount: 0 };
     const getBonus = (token: string): number => (token === term ? WHOLE_WORD_BONUS : 0);
-    if (FEDERATION_NUMBER.test(term)) this.scoreNumbers(scores, Number(term));
+    if (FEDERATION_NUMBER.test(term)) this.matchNumbers(matches, Number(term));
     for (const { token, values } of this.names.findPostings(term)) {
-      raiseScores(scores, values, NAME_SCORE + getBonus(token));
+      addMatches(matches, values, NAME_SCORE + getBonus(token));
     }
     for (const { token, values: rosters } of this.clubNames.findPostings(term)) {
-      for (const roster of rosters) raiseScores(scores, roster, CLUB_SCORE + getBonus(token));
+      for (const roster of rosters) addMatches(matches, roster, CLUB_SCORE + getBonus(token));
     }
-    return scores;
+    return matches;
   }
 
   /** A federation number counts as a word of the athlete's name. */
-  private scoreNumbers(scores: Uint8Array, prefix: number): void {
+  private matchNumbers(matches: TermMatches, prefix: number): void {
     this.federationNumbers.forEach((federationNumber, index) => {
       let leadingDigits = federationNumber;
       while (leadingDigits > prefix) leadingDigits = Math.trunc(leadingDigits / 10);
       if (leadingDigits !== prefix) return;
-      scores[index] = NAME_SCORE + (federationNumber === prefix ? WHOLE_WORD_BONUS : 0);
+      const bonus = federationNumber === prefix ? WHOLE_WORD_BONUS : 0;
+      addMatches(matches, [index], NAME_SCORE + bonus);
     });
   }
 

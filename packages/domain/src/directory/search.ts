@@ -2,7 +2,7 @@ import type { AthleteRow } from "../athletes/athlete";
 import { parseSearchTerms } from "../text/fold";
 import { matchesFilter, type AthleteFilter } from "./athlete-filter";
 import type { Directory } from "./directory";
-import { NO_MATCH } from "./search-index";
+import { NO_MATCH, type TermMatches } from "./search-index";
 
 export const MAX_SEARCH_RESULTS = 100;
 export const MAX_QUERY_LENGTH = 100;
@@ -18,9 +18,9 @@ export interface SearchResult {
 }
 
 /** Returns the total score of the athlete at `index`, or NO_MATCH unless every term matches. */
-function sumScores(termScores: readonly Uint8Array[], index: number): number {
+function sumScores(terms: readonly TermMatches[], index: number): number {
   let total = 0;
-  for (const scores of termScores) {
+  for (const { scores } of terms) {
     const score = scores[index] ?? NO_MATCH;
     if (score === NO_MATCH) return NO_MATCH;
     total += score;
@@ -34,22 +34,26 @@ function findByText(
   filter: AthleteFilter,
   maxCount: number,
 ): AthleteRow[] {
-  const termScores = parseSearchTerms(text).map((term) => directory.searchIndex.scoreTerm(term));
-  const [firstScores] = termScores;
-  if (!firstScores) return [];
+  const terms = parseSearchTerms(text)
+    .map((term) => directory.searchIndex.matchTerm(term))
+    .sort((left, right) => left.matchCount - right.matchCount);
+  const rarestTermScores = terms[0]?.scores;
+  if (!rarestTermScores) return [];
+  const maxScore = terms.reduce((total, term) => total + term.maxScore, 0);
 
   // The directory is in rating order, so each score needs only its first `maxCount` athletes.
   const athletesByScore = new Map<number, AthleteRow[]>();
-  for (let index = 0; index < firstScores.length; index += 1) {
-    if (firstScores[index] === NO_MATCH) continue;
-    const score = sumScores(termScores, index);
+  const athleteCount = directory.athletes.length;
+  for (let index = 0; index < athleteCount; index += 1) {
+    if (!rarestTermScores[index]) continue;
+    const score = sumScores(terms, index);
     if (score === NO_MATCH) continue;
     const group = athletesByScore.get(score) ?? [];
     const athlete = directory.athletes[index];
-    if (group.length < maxCount && athlete && matchesFilter(athlete, filter)) {
-      group.push(athlete);
-      athletesByScore.set(score, group);
-    }
+    if (group.length === maxCount || !athlete || !matchesFilter(athlete, filter)) continue;
+    group.push(athlete);
+    athletesByScore.set(score, group);
+    if (score === maxScore && group.length === maxCount) break;
   }
   return [...athletesByScore].sort(([left], [right]) => right - left).flatMap(([, group]) => group);
 }
