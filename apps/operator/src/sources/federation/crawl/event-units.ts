@@ -1,7 +1,11 @@
 import type { ImportRecord } from "../../../import/records";
 import type { CrawlContext } from "./crawl-context";
 import type { EventState } from "./crawl-state";
-import type { SkippableTask } from "./skip-tracker";
+import type { SkippableUnit } from "./skip-tracker";
+
+export function isEventFound(status: EventState["status"]): boolean {
+  return status !== "unused" && status !== "skipped";
+}
 
 /** Returns the state that an unpublished run staged, unless that run skipped the event. */
 export function getResumedState(context: CrawlContext, eventId: number): EventState | undefined {
@@ -35,16 +39,11 @@ export function stageEventStatus(
   );
 }
 
-export function createEventTask(
-  context: CrawlContext,
-  eventId: number,
-  run: () => Promise<void>,
-): SkippableTask {
+export function createEventUnit(context: CrawlContext, eventId: number): SkippableUnit {
   return {
     location: `Event ${eventId}`,
     isKnownFaulty: context.published.events.get(eventId)?.status === "skipped",
-    run,
-    onSkip: async () => {
+    stageAsSkipped: async () => {
       // Resumed results stay staged. They were due, so the next run reads the event anyway.
       if (getResumedState(context, eventId)?.resultsHash) return;
       await stageEventStatus(context, eventId, "skipped");

@@ -7,13 +7,14 @@ import { readEventResults, type EventResults } from "./event-results";
 import { canSampleCategories, isEventDue } from "./event-schedule";
 import { searchEvents } from "./event-search";
 import {
-  createEventTask,
+  createEventUnit,
   getPreviousState,
   getResumedState,
+  isEventFound,
   stageEvent,
   stageEventStatus,
 } from "./event-units";
-import { SkipTracker } from "./skip-tracker";
+import { SkipTracker, type ReadOutcome } from "./skip-tracker";
 
 export interface EventSelection {
   /** Replaces the search. These events are read even if their results have settled. */
@@ -57,7 +58,7 @@ async function readAndStageEvent(
   context: CrawlContext,
   eventId: number,
   isRequested: boolean,
-): Promise<void> {
+): Promise<ReadOutcome> {
   const { client, today } = context;
   const event = await openEvent(client, eventId);
   const previous = getPreviousState(context, eventId);
@@ -68,15 +69,16 @@ async function readAndStageEvent(
       !isRequested && canSampleCategories(previous, today),
     );
     await stageEvent(context, createEventState(eventId, previous, results, today), results.records);
-    return;
+    return results.records.length > 0 ? "read" : "empty";
   }
-  if (isRequested || previous?.status !== "unused") {
+  if (isRequested || (previous && isEventFound(previous.status))) {
     await context.reject({
       location: `Event ${eventId}`,
       cause: "the site has no event with this number",
     });
   }
   await stageEventStatus(context, eventId, "unused");
+  return "empty";
 }
 
 /** Stages the new or requested events, and the known ones whose results may still change. */
@@ -95,8 +97,8 @@ export async function stageEvents(
   const tracker = new SkipTracker(context, "events", resumedResults.length);
   for (const [index, eventId] of eventIds.entries()) {
     const isRequested = requestedIds?.includes(eventId) ?? false;
-    await tracker.runTask(
-      createEventTask(context, eventId, () => readAndStageEvent(context, eventId, isRequested)),
+    await tracker.readUnit(createEventUnit(context, eventId), () =>
+      readAndStageEvent(context, eventId, isRequested),
     );
     context.reportProgress({
       phase: "Events",

@@ -3,14 +3,16 @@ import { isWalkover } from "../matches/walkover";
 import type { ProfilePage } from "../parsers/profile-page";
 import { readProfile, type ListedAthlete } from "../site/profile-reader";
 import type { CrawlContext } from "./crawl-context";
-import { SkipTracker, type SkippableTask } from "./skip-tracker";
+import type { ProfileState } from "./crawl-state";
+import { SkipTracker, type SkippableUnit } from "./skip-tracker";
 
-function createProfileRecords(
-  location: string,
-  athleteId: number,
-  profile: ProfilePage,
-): ImportRecord[] {
+function formatLocation(athleteId: number): string {
+  return `Profile ${athleteId}`;
+}
+
+function createProfileRecords(athleteId: number, profile: ProfilePage): ImportRecord[] {
   const { name, state, events, unreadableRows } = profile;
+  const location = formatLocation(athleteId);
   const matches = profile.matches.map((match) =>
     isWalkover(match) ? { ...match, sets: [] } : match,
   );
@@ -25,33 +27,22 @@ function createProfileRecords(
   ];
 }
 
-function createProfileTask(
+function stageProfile(
   context: CrawlContext,
-  athlete: ListedAthlete,
-  rating: number,
-): SkippableTask {
-  const athleteId = athlete.id;
-  const key = `profile:${athleteId}`;
-  const location = `Profile ${athleteId}`;
+  profile: ProfileState,
+  records: ImportRecord[],
+): Promise<void> {
+  return context.stageUnit({ key: `profile:${profile.athleteId}`, records, state: { profile } });
+}
+
+function createProfileUnit(context: CrawlContext, athleteId: number): SkippableUnit {
   return {
-    location,
+    location: formatLocation(athleteId),
     isKnownFaulty: context.published.profiles.get(athleteId)?.rating === null,
-    run: async () => {
-      const records = createProfileRecords(
-        location,
-        athleteId,
-        await readProfile(context.client, athlete),
-      );
-      await context.stageUnit({ key, records, state: { profile: { athleteId, rating } } });
-    },
-    onSkip: async () => {
+    stageAsSkipped: async () => {
       // A resumed copy stays: its rating is outdated, so the next run reads the profile anyway.
-      if (context.resumedUnits.has(key)) return;
-      await context.stageUnit({
-        key,
-        records: [],
-        state: { profile: { athleteId, rating: null } },
-      });
+      if (context.resumed.profiles.has(athleteId)) return;
+      await stageProfile(context, { athleteId, rating: null }, []);
     },
   };
 }
@@ -71,7 +62,11 @@ export async function stageProfiles(
   const resumedProfiles = [...resumed.profiles.values()].filter(({ rating }) => rating !== null);
   const tracker = new SkipTracker(context, "profiles", resumedProfiles.length);
   for (const [index, { athlete, rating }] of dueProfiles.entries()) {
-    await tracker.runTask(createProfileTask(context, athlete, rating));
+    await tracker.readUnit(createProfileUnit(context, athlete.id), async () => {
+      const records = createProfileRecords(athlete.id, await readProfile(context.client, athlete));
+      await stageProfile(context, { athleteId: athlete.id, rating }, records);
+      return "read";
+    });
     context.reportProgress({
       phase: "Profiles",
       completedCount: index + 1,

@@ -4,6 +4,7 @@ import { SiteError } from "../site-error";
 import { RANKING_ENDPOINT, RANKING_LISTS, type RankingList } from "../site/list-definitions";
 import { ListReader } from "../site/list-reader";
 import type { CrawlContext } from "./crawl-context";
+import { reportSkip } from "./skip-tracker";
 
 function createListRecords(
   { label, gender, division }: RankingList,
@@ -32,11 +33,7 @@ export async function stageRankingLists(context: CrawlContext): Promise<void> {
       await context.stageUnit({ key, records, isList: true });
     } catch (error) {
       if (!(error instanceof SiteError)) throw error;
-      await context.reject({
-        location: `Ranking list ${list.code}`,
-        cause: `skipped until the next run: ${error.message}`,
-      });
-      context.addCount("skipped ranking lists");
+      await reportSkip(context, "ranking lists", `Ranking list ${list.code}`, error);
     }
     context.reportProgress({ phase: "Ranking lists", completedCount: index + 1, totalCount });
   }

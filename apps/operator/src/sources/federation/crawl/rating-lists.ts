@@ -19,6 +19,8 @@ interface Pass {
   context: CrawlContext;
   reader: ListReader;
   isRetry: boolean;
+  /** The athletes who are active in the published data. */
+  activeIds: number[];
   /** The athletes of the lists staged so far. */
   athletes: Map<number, ListedAthlete>;
 }
@@ -80,11 +82,17 @@ function findResumedAthletes(
   return listedAthletes?.some(({ id }) => athletes.has(id)) ? undefined : listedAthletes;
 }
 
+function reportListProgress({ context, athletes, activeIds }: Pass, listRowCount: number): void {
+  const completedCount = athletes.size + listRowCount;
+  // The previous run's total is the best estimate; a first run has none.
+  const totalCount = activeIds.length >= completedCount ? activeIds.length : undefined;
+  if (completedCount > 0)
+    context.reportProgress({ phase: "Listed athletes", completedCount, totalCount });
+}
+
 async function stageList(pass: Pass, list: RatingList): Promise<ListedAthlete[]> {
   const { context, reader } = pass;
-  const rows = await reader.readRows(list, (completedCount, totalCount) =>
-    context.reportProgress({ phase: list.label, completedCount, totalCount }),
-  );
+  const rows = await reader.readRows(list, (rowCount) => reportListProgress(pass, rowCount));
   assertFewBadRows(pass, list, rows);
   const records = rows.map((row, index) => createRowRecord(pass, list, row, index));
   const listedAthletes = rows.map((row) => ({ id: row.athleteId, name: row.name }));
@@ -97,13 +105,13 @@ async function stageList(pass: Pass, list: RatingList): Promise<ListedAthlete[]>
   return listedAthletes;
 }
 
-async function hasVanishedAthletes({ context, athletes }: Pass): Promise<boolean> {
-  const active = await context.database
+async function loadActiveIds({ database }: CrawlContext): Promise<number[]> {
+  const rows = await database
     .selectFrom("athletes")
     .select("id")
     .where("active", "=", true)
     .execute();
-  return active.some(({ id }) => !athletes.has(id));
+  return rows.map(({ id }) => id);
 }
 
 async function assertListUnchanged(
@@ -123,7 +131,8 @@ async function runPass(
   { isRetry }: Pick<Pass, "isRetry">,
 ): Promise<ListedAthlete[]> {
   const reader = new ListReader(context.client, RATING_ENDPOINT);
-  const pass: Pass = { context, reader, isRetry, athletes: new Map() };
+  const activeIds = await loadActiveIds(context);
+  const pass: Pass = { context, reader, isRetry, activeIds, athletes: new Map() };
   const stagedLists = new Map<RatingList, ListedAthlete[]>();
   for (const list of RATING_LISTS) {
     const listed = findResumedAthletes(pass, list) ?? (await stageList(pass, list));
@@ -131,7 +140,7 @@ async function runPass(
     stagedLists.set(list, listed);
   }
   // An athlete promoted to a list that was already read is on none of the staged lists.
-  if (await hasVanishedAthletes(pass)) {
+  if (activeIds.some((id) => !pass.athletes.has(id))) {
     for (const [list, listed] of stagedLists) await assertListUnchanged(pass, list, listed);
   }
   return [...pass.athletes.values()];

@@ -32,8 +32,23 @@ test("refuses a category label in an unknown format", () => {
   expect(() => parseCategories("[{'value':58,'text':'ABSOLUTO B (3)'}]")).toThrow("category 58");
 });
 
-test("reads an empty title as an unused number", () => {
-  expect(parseEventPage(renderEventPage(""), 12)).toBeNull();
+test("reads an event whose category list declares no items", () => {
+  const html = renderEventPage("12 - COPA SOL").replace("'itemsInfo':[]", "");
+  expect(parseEventPage(html, 12)?.categories).toEqual([]);
+});
+
+test("refuses categories that are declared in an unknown way", () => {
+  const html = renderEventPage("12 - COPA SOL", "[{'value':58,'text':'B 3 Inscrito(s)'}]");
+  expect(() => parseEventPage(html.replaceAll("itemsInfo", "items"), 12)).toThrow("itemsInfo");
+});
+
+test.each(["", "12 - "])("reads the title %j as an unused number", (title) => {
+  expect(parseEventPage(renderEventPage(title), 12)).toBeNull();
+});
+
+test("refuses an empty title above categories", () => {
+  const html = renderEventPage("", "[{'value':58,'text':'B 3 Inscrito(s)'}]");
+  expect(() => parseEventPage(html, 12)).toThrow("title is not");
 });
 
 test("does not mistake a maintenance page for an unused number", () => {

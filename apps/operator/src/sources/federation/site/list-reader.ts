@@ -68,10 +68,7 @@ export class ListReader {
   ) {}
 
   /** Returns every row of `list`, or throws a `SiteError` that names the page and the cause. */
-  readRows(
-    list: ListDefinition,
-    onProgress?: (rowCount: number, totalRowCount: number) => void,
-  ): Promise<ListRow[]> {
+  readRows(list: ListDefinition, onProgress?: (rowCount: number) => void): Promise<ListRow[]> {
     return this.client.retryOnError(InconsistentListError, async () => {
       const firstPage = await this.readFirstPage(list);
       const rows = new Map<number, ListRow>();
@@ -81,7 +78,7 @@ export class ListReader {
         if (error)
           throw new InconsistentListError(`${formatPageLocation(list, pageIndex)}: ${error}`);
         for (const row of page.rows) rows.set(row.athleteId, row);
-        onProgress?.(rows.size, firstPage.totalRowCount);
+        onProgress?.(rows.size);
       }
       return [...rows.values()];
     });

@@ -1,0 +1,111 @@
+import { hideAthlete } from "@set-a-set/operator";
+import { expect, test } from "vitest";
+import { createFederationFixture } from "./support/federation-fixture";
+import {
+  dumpTables,
+  expectDatabaseToEqualWorld,
+  listPlayedEventIds,
+  listPlayedMatches,
+} from "./support/world-truth";
+
+test("a first run publishes the site's truth", async () => {
+  const fixture = await createFederationFixture({ size: 250 });
+  expect(await fixture.importFederation()).toMatchObject({ status: "ok", rejections: [] });
+  expect(fixture.site.requests.some(({ pageIndex }) => pageIndex === 1)).toBe(true);
+  await expectDatabaseToEqualWorld(fixture);
+});
+
+test("a second run changes no row", async () => {
+  const fixture = await createFederationFixture();
+  await fixture.importFederation();
+  const rowsBefore = await dumpTables(fixture);
+  expect(await fixture.importFederation()).toMatchObject({ status: "ok", rowsChanged: 0 });
+  expect(await dumpTables(fixture)).toEqual(rowsBefore);
+});
+
+test("the report counts the requests by kind", async () => {
+  const { site, importFederation } = await createFederationFixture();
+  const { counts } = await importFederation();
+  const countRequests = (pattern: RegExp) =>
+    site.requests.filter(({ kind }) => pattern.test(kind)).length;
+  expect(counts).toMatchObject({
+    "robots.txt requests": 1,
+    "rating list requests": countRequests(/^rating-list$/),
+    "ranking list requests": countRequests(/^ranking-list$/),
+    "profile requests": countRequests(/^profile$/),
+    "event page requests": countRequests(/^event$/),
+    "event category requests": countRequests(/^event-/),
+  });
+});
+
+test("a profile is read only for a new athlete or a changed rating", async () => {
+  const { site, importFederation, advanceDays, getRequestedIds } = await createFederationFixture();
+  await importFederation();
+  const previousRatings = new Map(site.world.athletes.map(({ id, rating }) => [id, rating]));
+  advanceDays(7);
+  await importFederation();
+  const changed = site.world.athletes.filter(
+    ({ id, rating, listed }) => listed && rating !== previousRatings.get(id),
+  );
+  expect(changed).not.toEqual([]);
+  expect(getRequestedIds("profile")).toEqual(new Set(changed.map(({ id }) => id)));
+});
+
+test("an event read between its two days is completed by the next run", async () => {
+  const fixture = await createFederationFixture({ date: "2026-01-25" });
+  await fixture.importFederation();
+  await expectDatabaseToEqualWorld(fixture);
+  fixture.advanceDays(1);
+  await fixture.importFederation();
+  await expectDatabaseToEqualWorld(fixture);
+});
+
+test("a settled event is read again only on request", async () => {
+  const { site, importFederation, getRequestedIds } = await createFederationFixture({
+    date: "2026-03-23",
+  });
+  const [oldEvent] = listPlayedMatches(site.world)
+    .filter(({ date }) => date < "2026-01-12")
+    .map(({ event }) => event);
+  await importFederation();
+  await importFederation();
+  expect(getRequestedIds("event")).not.toContain(oldEvent!.id);
+  await importFederation({ eventIds: [oldEvent!.id] });
+  expect(getRequestedIds("event-results")).toContain(oldEvent!.id);
+});
+
+test("a match that arrives after the profiles were read gets their points", async () => {
+  const { site, pool, importFederation, getRequestedIds } = await createFederationFixture();
+  await importFederation({ eventIds: [] });
+  await importFederation({ eventIds: listPlayedEventIds(site.world) });
+  const match = listPlayedMatches(site.world).find(({ a }) => a.ratingChange !== null)!;
+  const { rows } = await pool.query("select rating_change_a from matches where id = $1", [
+    match.key,
+  ]);
+  expect(getRequestedIds("profile").size).toBe(0);
+  expect(rows).toEqual([{ rating_change_a: match.a.ratingChange }]);
+});
+
+test("matches are linked to an athlete who reaches the lists after playing them", async () => {
+  const fixture = await createFederationFixture();
+  const { athleteId } = listPlayedMatches(fixture.site.world)[0]!.a;
+  const athlete = fixture.site.world.athletes.find(({ id }) => id === athleteId)!;
+  athlete.listed = false;
+  await fixture.importFederation();
+  athlete.listed = true;
+  fixture.site.addFault({ kind: "server-error", when: ({ kind }) => kind === "event-results" });
+  expect(await fixture.importFederation()).toMatchObject({ status: "ok" });
+  await expectDatabaseToEqualWorld(fixture);
+});
+
+test("a hidden athlete stays hidden", async () => {
+  const { site, database, pool, importFederation, advanceDays } = await createFederationFixture();
+  const { id } = site.world.athletes[0]!;
+  await importFederation();
+  await hideAthlete(database, id);
+  advanceDays(7);
+  await importFederation();
+  expect((await pool.query("select athlete_id from hidden_athletes")).rows).toEqual([
+    { athlete_id: id },
+  ]);
+});
