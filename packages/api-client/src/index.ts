@@ -4,7 +4,6 @@ export {
   type DirectoryQuery,
   type StandingsFilter,
 } from "./directory/directory-queries";
-export type { DownloadOutcome } from "./histories/history-downloader";
 export { DataClientProvider } from "./hooks/client-context";
 export { isPending, type Resource, type UnavailableStatus } from "./hooks/resource";
 export { SavedDataScope, useRefreshScope, useSavedDataNotice } from "./hooks/saved-data-scope";
@@ -13,7 +12,7 @@ export * from "./hooks/use-athletes";
 export { useCacheUsage, useClearCache, type CacheUsage } from "./hooks/use-cache-usage";
 export * from "./hooks/use-clubs";
 export * from "./hooks/use-competitions";
-export * from "./hooks/use-directory";
+export { useDirectory, useDirectoryQuery } from "./hooks/use-directory";
 export * from "./hooks/use-history-download";
 export * from "./hooks/use-latest-sync";
 export * from "./hooks/use-rankings";

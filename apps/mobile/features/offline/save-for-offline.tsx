@@ -1,5 +1,14 @@
 import { useHistoryDownload } from "@set-a-set/api-client";
-import { Button, Icon, MIN_TARGET_SIZE, ProgressBar, Text, XStack, YStack } from "@set-a-set/ui";
+import {
+  Button,
+  Icon,
+  MIN_TARGET_SIZE,
+  ProgressBar,
+  showToast,
+  Text,
+  XStack,
+  YStack,
+} from "@set-a-set/ui";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
@@ -12,7 +21,14 @@ export function SaveForOffline({ athleteIds }: { athleteIds: readonly string[] }
   const isWithinLimit = athleteIds.length > 0 && athleteIds.length <= MAX_OFFLINE_ATHLETE_COUNT;
   const { t } = useTranslation(["offline", "common"]);
   const download = useHistoryDownload(isWithinLimit ? athleteIds : []);
-  const { progress, outcome, savedCount } = download;
+  const { progress, savedCount } = download;
+
+  async function saveHistories(): Promise<void> {
+    const { outcome, completedCount } = await download.startDownload();
+    if (outcome === "saved" || outcome === "cancelled") return;
+    // A toast, because the user may have left this screen.
+    showToast(t(`download.${outcome}`, { completedCount, totalCount: athleteIds.length }));
+  }
 
   if (progress) {
     const { completedCount, totalCount } = progress;
@@ -46,18 +62,11 @@ export function SaveForOffline({ athleteIds }: { athleteIds: readonly string[] }
   }
 
   return (
-    <YStack alignItems="flex-start" flexShrink={1}>
-      <Button
-        variant="plain"
-        icon={Download}
-        label={t("download.start")}
-        onPress={() => void download.startDownload()}
-      />
-      {(outcome === "request-failed" || outcome === "storage-full") && (
-        <Text role="alert" variant="small" color="$loss">
-          {t(`download.${outcome}`, { savedCount, totalCount: athleteIds.length })}
-        </Text>
-      )}
-    </YStack>
+    <Button
+      variant="plain"
+      icon={Download}
+      label={t("download.start")}
+      onPress={() => void saveHistories()}
+    />
   );
 }

@@ -22,9 +22,33 @@ function useSizeFormatter(): (byteCount: number) => string {
       : `${formatDecimal(byteCount / MEGABYTE)} MB`;
 }
 
-export function SavedDataSection(): ReactNode {
+interface UsageRowProps {
+  name: (typeof SECTION_NAMES)[number];
+  count: number | null;
+  size: number;
+}
+
+function UsageRow({ name, count, size }: UsageRowProps): ReactNode {
   const { t } = useTranslation("settings");
   const { formatInteger } = useFormatters();
+  const formatSize = useSizeFormatter();
+  return (
+    <XStack role="listitem" alignItems="center" gap="$3">
+      <YStack flex={1}>
+        <Text strong>{t(`savedData.${name}.title`)}</Text>
+        <Text variant="small" muted>
+          {count === null
+            ? t("savedData.saved")
+            : t(`savedData.${name}.count`, { count, formattedCount: formatInteger(count) })}
+        </Text>
+      </YStack>
+      <Text numeric>{formatSize(size)}</Text>
+    </XStack>
+  );
+}
+
+export function SavedDataSection(): ReactNode {
+  const { t } = useTranslation("settings");
   const formatSize = useSizeFormatter();
   const usage = useCacheUsage();
   const clearCache = useClearCache();
@@ -51,18 +75,7 @@ export function SavedDataSection(): ReactNode {
         <ProgressBar label={t("savedData.usage")} fraction={usage.totalSize / MAX_CACHE_SIZE} />
         <YStack role="list" gap="$3">
           {SECTION_NAMES.map((name) => (
-            <XStack key={name} role="listitem" alignItems="center" gap="$3">
-              <YStack flex={1}>
-                <Text strong>{t(`savedData.${name}.title`)}</Text>
-                <Text variant="small" muted>
-                  {t(`savedData.${name}.count`, {
-                    count: usage[name].count,
-                    formattedCount: formatInteger(usage[name].count),
-                  })}
-                </Text>
-              </YStack>
-              <Text numeric>{formatSize(usage[name].size)}</Text>
-            </XStack>
+            <UsageRow key={name} name={name} {...usage[name]} />
           ))}
         </YStack>
         {isOffline && (

@@ -9,7 +9,7 @@ import { createStore } from "zustand/vanilla";
 import type { CopyPersister } from "../queries/copy-persister";
 import { directoryPayloadQuery, latestSyncQuery } from "../queries/definitions";
 import type { SavedQueries } from "../queries/saved-queries";
-import type { SavedCopy } from "../queries/saved-query";
+import type { SavedCopy, SavedQuery } from "../queries/saved-query";
 import { yieldToEventLoop } from "../sleep";
 
 export interface DirectoryState {
@@ -83,17 +83,27 @@ export class LocalDirectory {
     });
   }
 
+  /** True while the API has answered `query` with data that the device's directory lacks. */
+  hasNewerCopy<Data>(query: SavedQuery<Data>): boolean {
+    const { queries } = this.options;
+    const { directory, savedAt } = this.store.getState();
+    const isOutdated = directory !== null && this.isOutdated(directory);
+    return isOutdated && (queries.getCopy(query)?.savedAt ?? 0) > (savedAt ?? 0);
+  }
+
   clearDirectory(): void {
     this.store.setState({ directory: null, savedAt: null });
+  }
+
+  private isOutdated(directory: Directory): boolean {
+    const announcedVersion = this.options.queries.getDataVersion();
+    return announcedVersion !== null && announcedVersion !== directory.dataVersion;
   }
 
   private async downloadIfOutdated(): Promise<void> {
     const { queries, persister, onDownload } = this.options;
     const { directory, savedAt } = this.store.getState();
-    if (
-      directory &&
-      directory.dataVersion === (queries.getDataVersion() ?? directory.dataVersion)
-    ) {
+    if (directory && !this.isOutdated(directory)) {
       this.store.setState({ savedAt: this.getConfirmedAt(directory) ?? savedAt });
       return;
     }

@@ -10,7 +10,12 @@ const CONCURRENT_DOWNLOAD_COUNT = 4;
 /** One faulty history does not stop a download; this many mean that the rest would fail too. */
 const MAX_FAILURE_COUNT = 4;
 
-export type DownloadOutcome = "saved" | "cancelled" | "request-failed" | "storage-full";
+type DownloadOutcome = "saved" | "cancelled" | "request-failed" | "storage-full";
+
+export interface DownloadResult {
+  outcome: DownloadOutcome;
+  completedCount: number;
+}
 
 export interface DownloadOptions {
   signal?: AbortSignal;
@@ -41,7 +46,7 @@ export class HistoryDownloader {
   async saveHistories(
     athleteIds: readonly string[],
     { signal, onProgress }: DownloadOptions = {},
-  ): Promise<DownloadOutcome> {
+  ): Promise<DownloadResult> {
     const keys = new Set(athleteIds.map((athleteId) => createHistoryQuery(athleteId).key));
     const limitConcurrency = pLimit(CONCURRENT_DOWNLOAD_COUNT);
     const failures: DownloadOutcome[] = [];
@@ -58,7 +63,7 @@ export class HistoryDownloader {
     this.activeDownloads.add(keys);
     await Promise.all(athleteIds.map((athleteId) => limitConcurrency(processAthlete, athleteId)));
     this.activeDownloads.delete(keys);
-    return signal?.aborted ? "cancelled" : (failures[0] ?? "saved");
+    return { outcome: signal?.aborted ? "cancelled" : (failures[0] ?? "saved"), completedCount };
   }
 
   /** Rejects only when storage does. */

@@ -6,11 +6,9 @@ import {
   type PageQuery,
 } from "@set-a-set/domain";
 import { useCallback, useMemo, useState } from "react";
-import { useStore } from "zustand";
 import type { DirectoryQuery } from "../directory/directory-queries";
-import { useDataClient } from "./client-context";
 import { isPending, type Resource } from "./resource";
-import { useDirectoryQuery } from "./use-directory";
+import { useDirectoryFor, useDirectoryQuery } from "./use-directory";
 import { useKeyedValue } from "./use-keyed-value";
 import { useSavedQueries } from "./use-saved-query";
 
@@ -48,8 +46,8 @@ export function useAthletePages<Filter extends PageQuery, Row extends AthleteRow
   query: Filter,
   createPageQuery: (filter: Filter, pageIndex: number) => DirectoryQuery<AthletePage<Row>>,
 ): AthletePagesResource<Row> {
-  const directory = useStore(useDataClient().directory.store, (state) => state.directory);
   const firstPageQuery = createPageQuery(query, 0);
+  const directory = useDirectoryFor(firstPageQuery);
   const filter = useKeyedValue(query, firstPageQuery.key);
   const [paging, setPaging] = useState({ filter, pageCount: 1 });
   const pageCount = paging.filter === filter ? paging.pageCount : 1;

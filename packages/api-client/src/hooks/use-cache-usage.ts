@@ -18,8 +18,8 @@ export interface CacheSection {
 }
 
 export interface CacheUsage {
-  /** `count` is the number of athletes, and 0 until the directory is restored. */
-  directory: CacheSection;
+  /** `count` is the number of athletes, and null while the directory is being restored. */
+  directory: { count: number | null; size: number };
   histories: CacheSection;
   otherScreens: CacheSection;
   totalSize: number;
@@ -44,8 +44,9 @@ export function useCacheUsage(): CacheUsage {
   const others = entries.filter(
     (entry) => !directories.includes(entry) && !histories.includes(entry),
   );
+  const athleteCount = directories.length === 0 ? 0 : (directory?.athletes.length ?? null);
   return {
-    directory: { count: directory?.athletes.length ?? 0, size: sumSizes(directories) },
+    directory: { count: athleteCount, size: sumSizes(directories) },
     histories: { count: histories.length, size: sumSizes(histories) },
     otherScreens: { count: others.length, size: sumSizes(others) },
     totalSize: sumSizes(entries),

@@ -112,6 +112,17 @@ test("a viewed list opens after a restart before the directory is restored", asy
   expect(device.client.directory.store.getState().directory).toBeNull();
 });
 
+test("a refreshed list does not go back to the rows of last week's directory", async () => {
+  const device = await createDeviceWithDirectory();
+  await device.openScreen(useRanking);
+  device.api.renameAthlete("1", "João Pedro Silva");
+  device.api.setFault("timeout", "/directory");
+  await device.restartApp({ afterMs: 100 * HOUR_MS });
+  const screen = await device.openScreen(useRanking);
+  await waitForDownloads();
+  expect(screen.result.data?.athletes[0].name).toBe("João Pedro Silva");
+});
+
 test("an athlete who is newer than the saved directory comes from the API", async () => {
   const device = await createDeviceWithDirectory();
   device.api.publishAthletes([...device.api.athletes, { ...device.api.athletes[0], id: "500" }]);

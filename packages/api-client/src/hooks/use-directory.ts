@@ -48,6 +48,14 @@ export function useDirectory(): Resource<Directory> {
   }, [directory, hasFailed, isDeviceOnline, refresh]);
 }
 
+/** The directory from which to read `query`; null if it would replace rows with last week's. */
+export function useDirectoryFor<Data>(query: DirectoryQuery<Data> | null): Directory | null {
+  const { directory } = useDataClient();
+  return useStore(directory.store, (state) =>
+    query && !directory.hasNewerCopy(query) ? state.directory : null,
+  );
+}
+
 /** Saves a result by itself, so that a cold start shows it before the directory is restored. */
 async function saveResult<Data>(
   client: DataClient,
@@ -78,7 +86,7 @@ export function useDirectoryQuery<Data>(
 ): Resource<Data> {
   const client = useDataClient();
   const query = useKeyedValue(definition, definition?.key);
-  const directory = useStore(client.directory.store, (state) => state.directory);
+  const directory = useDirectoryFor(query);
   const data = useMemo(() => (directory ? query?.read(directory) : undefined), [directory, query]);
   const refresh = useDirectoryPart(data !== undefined);
   const remote = useSavedQuery(data === undefined ? query : null);

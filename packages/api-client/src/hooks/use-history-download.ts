@@ -1,5 +1,5 @@
 import { useState } from "react";
-import type { DownloadOutcome } from "../histories/history-downloader";
+import type { DownloadResult } from "../histories/history-downloader";
 import { getHistoryAthleteId } from "../queries/definitions";
 import { useDataClient } from "./client-context";
 import { useCacheEntries } from "./use-cache-usage";
@@ -9,9 +9,7 @@ export interface HistoryDownload {
   savedCount: number;
   /** Null unless a download is running. */
   progress: { completedCount: number; totalCount: number } | null;
-  /** How the last download of these same athletes ended. */
-  outcome: DownloadOutcome | null;
-  startDownload: () => Promise<void>;
+  startDownload: () => Promise<DownloadResult>;
   cancelDownload: () => void;
 }
 
@@ -25,25 +23,24 @@ interface RunningDownload {
 export function useHistoryDownload(athleteIds: readonly string[]): HistoryDownload {
   const client = useDataClient();
   const [running, setRunning] = useState<RunningDownload | null>(null);
-  const [finished, setFinished] = useState<{ listKey: string; outcome: DownloadOutcome }>();
-  const listKey = athleteIds.join();
 
   const dataVersion = client.queries.getDataVersion();
   const currentEntries = useCacheEntries().filter((entry) => entry.dataVersion === dataVersion);
   const savedIds = new Set(currentEntries.map(({ key }) => getHistoryAthleteId(key)));
+  const savedCount = athleteIds.filter((athleteId) => savedIds.has(athleteId)).length;
 
-  async function startDownload(): Promise<void> {
+  async function startDownload(): Promise<DownloadResult> {
     const controller = new AbortController();
+    const { signal } = controller;
     const onProgress = (completedCount: number): void =>
       setRunning({ controller, completedCount, totalCount: athleteIds.length });
     onProgress(0);
-    setFinished(undefined);
-    const outcome = (await client.synchronizer.checkForUpdates())
-      ? await client.histories.saveHistories(athleteIds, { signal: controller.signal, onProgress })
-      : "request-failed";
-    if (controller.signal.aborted) return;
-    setRunning(null);
-    setFinished({ listKey, outcome });
+    // The data version decides which saved histories are skipped, so it must be current.
+    const result: DownloadResult = (await client.synchronizer.checkForUpdates())
+      ? await client.histories.saveHistories(athleteIds, { signal, onProgress })
+      : { outcome: signal.aborted ? "cancelled" : "request-failed", completedCount: savedCount };
+    if (!signal.aborted) setRunning(null);
+    return result;
   }
 
   function cancelDownload(): void {
@@ -51,11 +48,5 @@ export function useHistoryDownload(athleteIds: readonly string[]): HistoryDownlo
     setRunning(null);
   }
 
-  return {
-    savedCount: athleteIds.filter((athleteId) => savedIds.has(athleteId)).length,
-    progress: running,
-    outcome: finished?.listKey === listKey ? finished.outcome : null,
-    startDownload,
-    cancelDownload,
-  };
+  return { savedCount, progress: running, startDownload, cancelDownload };
 }
