@@ -16,7 +16,7 @@ export interface Placing {
   entrant: Entrant;
 }
 
-const PODIUM_SIZE = 3;
+export const PODIUM_SIZE = 3;
 const SEMI_FINAL_COUNT = 2;
 
 function findMatches(stages: readonly Stage[], isPhase: (phase: Phase) => boolean): Match[] {
