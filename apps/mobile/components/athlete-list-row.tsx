@@ -13,6 +13,8 @@ interface AthleteListRowProps {
   leading?: ReactNode;
   /** Precedes the state and the club. */
   detail?: string;
+  /** Set it to false in a list of one club's athletes. */
+  showsClub?: boolean;
   /** Replaces the rating as the row's figure. */
   figure?: ReactNode;
   /** Replaces the category under the figure. */
@@ -27,6 +29,7 @@ export function AthleteListRow({
   athlete,
   leading,
   detail,
+  showsClub = true,
   figure,
   caption,
   onPress,
@@ -34,7 +37,12 @@ export function AthleteListRow({
 }: AthleteListRowProps): ReactNode {
   const { t } = useTranslation();
   const isMe = useMe()?.athleteId === athlete.id;
-  const details = joinDetails(isMe && t("athlete.me"), detail, athlete.state, athlete.club?.name);
+  const details = joinDetails(
+    isMe && t("athlete.me"),
+    detail,
+    athlete.state,
+    showsClub && athlete.club?.name,
+  );
   const row = (
     <ListRow
       minHeight={60}

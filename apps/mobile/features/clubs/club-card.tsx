@@ -6,27 +6,41 @@ import { RouteLink } from "@/components/route-link";
 import { getRankingHref } from "@/features/ranking/ranking-params";
 import { joinDetails } from "@/lib/language/formatters";
 
+function Figure({ value, label }: { value: string; label: string }): ReactNode {
+  return (
+    <YStack flexGrow={1} minWidth={84}>
+      <Text variant="figure" numeric color="$onTable">
+        {value}
+      </Text>
+      <Text variant="caption" color="$onTableMuted">
+        {label}
+      </Text>
+    </YStack>
+  );
+}
+
 function RankLink({ club, rank }: { club: Club; rank: ClubRank }): ReactNode {
   const { t } = useTranslation(["clubs", "common"]);
   const { gender, meanRating, nationalPosition, statePosition } = rank;
   return (
     <RouteLink href={getRankingHref({ view: "clubs", gender })}>
-      <Touchable flexGrow={1} flexBasis={120} justifyContent="flex-start">
-        <Text variant="small" strong color="$onTableMuted">
+      <Touchable paddingTop="$2" borderTopWidth={1} borderColor="$tableLine">
+        <Text variant="small" strong color="$onTable">
           {t(`common:gender.${gender}`)}
         </Text>
-        <Text variant="figure" numeric color="$onTable">
-          {t("rank.position", { position: nationalPosition })}
-          <Text variant="small" letterSpacing={0} color="$onTable">{` ${t("rank.inBrazil")}`}</Text>
-        </Text>
-        {statePosition !== null && (
-          <Text variant="small" strong color="$onTable">
-            {t("rank.inState", { position: statePosition, state: club.state })}
-          </Text>
-        )}
-        <Text variant="small" color="$onTableMuted">
-          {t("rank.mean", { meanRating })}
-        </Text>
+        <XStack flexWrap="wrap">
+          <Figure
+            value={t("rank.position", { position: nationalPosition })}
+            label={t("rank.inBrazil")}
+          />
+          {statePosition !== null && (
+            <Figure
+              value={t("rank.position", { position: statePosition })}
+              label={t("rank.inState", { state: club.state })}
+            />
+          )}
+          <Figure value={t("meanRating", { meanRating })} label={t("rank.mean")} />
+        </XStack>
       </Touchable>
     </RouteLink>
   );
@@ -36,7 +50,7 @@ export function ClubCard({ club, ranks }: Pick<ClubProfile, "club" | "ranks">): 
   const { t } = useTranslation("clubs");
   const location = joinDetails(club.city, club.state);
   return (
-    <TableCard>
+    <TableCard gap="$2">
       <YStack>
         <Text variant="title" role="heading" aria-level={2} color="$onTable">
           {club.name}
@@ -47,16 +61,14 @@ export function ClubCard({ club, ranks }: Pick<ClubProfile, "club" | "ranks">): 
           </Text>
         )}
       </YStack>
-      {ranks.length > 0 && (
-        <XStack flexWrap="wrap" gap="$3">
-          {ranks.map((rank) => (
-            <RankLink key={rank.gender} club={club} rank={rank} />
-          ))}
-        </XStack>
+      {ranks.map((rank) => (
+        <RankLink key={rank.gender} club={club} rank={rank} />
+      ))}
+      {ranks.length === 0 && (
+        <Text variant="caption" color="$onTableMuted">
+          {t("rank.unranked")}
+        </Text>
       )}
-      <Text variant="caption" color="$onTableMuted">
-        {t(ranks.length > 0 ? "rank.explanation" : "rank.unranked")}
-      </Text>
     </TableCard>
   );
 }

@@ -13,7 +13,7 @@ interface ClubMoversProps {
 
 /** The club's gains of the week, then its losses, each with the largest first. */
 export function ClubMovers({ athletes, header }: ClubMoversProps): ReactNode {
-  const { t } = useTranslation("clubs");
+  const { t } = useTranslation(["clubs", "common"]);
   const movers = listMovers(athletes);
   return (
     <SectionList
@@ -30,7 +30,13 @@ export function ClubMovers({ athletes, header }: ClubMoversProps): ReactNode {
           rows: movers.filter((athlete) => athlete.weeklyChange < 0).reverse(),
         },
       ]}
-      renderRow={(athlete) => <MoverRow athlete={athlete} />}
+      renderRow={(athlete) => (
+        <MoverRow
+          athlete={athlete}
+          showsClub={false}
+          detail={t("common:category.name", { category: athlete.category })}
+        />
+      )}
       footer={
         movers.length === 0 && (
           <EmptyState

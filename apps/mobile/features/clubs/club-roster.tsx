@@ -14,13 +14,17 @@ import { joinDetails } from "@/lib/language/formatters";
 
 type RosterFilter = DivisionFilter & Partial<Pick<ListParams, "played">>;
 
-function renderAthlete(athlete: AthleteRow): ReactNode {
-  if (!athlete.active) return <AthleteListRow athlete={athlete} />;
-  const change = athlete.weeklyChange;
+function RosterRow({ athlete }: { athlete: AthleteRow }): ReactNode {
+  const { t } = useTranslation("clubs");
+  const { formatDay } = useFormatters();
+  const { lastPlayedOn, weeklyChange } = athlete;
+  const change = weeklyChange !== 0 && <ChangeIndicator change={weeklyChange} />;
   return (
     <AthleteListRow
       athlete={athlete}
-      caption={change !== 0 && <ChangeIndicator change={change} />}
+      showsClub={false}
+      detail={lastPlayedOn ? t("lastPlayed", { date: formatDay(lastPlayedOn) }) : undefined}
+      caption={athlete.active ? change : undefined}
     />
   );
 }
@@ -55,7 +59,7 @@ export function ClubRoster({ athletes, header }: ClubRosterProps): ReactNode {
   return (
     <SectionList
       sections={sections}
-      renderRow={renderAthlete}
+      renderRow={(athlete) => <RosterRow athlete={athlete} />}
       header={
         <>
           {header}

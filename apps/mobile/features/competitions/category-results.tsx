@@ -6,17 +6,23 @@ import {
   type Phase,
 } from "@set-a-set/domain";
 import { RowsCard, SegmentedTabs, Text } from "@set-a-set/ui";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import * as v from "valibot";
 import { SectionHeading, SectionList } from "@/components/section-list";
 import { usePhaseLabel } from "@/features/matches/use-phase-label";
 import { useMe } from "@/lib/records";
+import { createOptionalParam } from "@/lib/routing/param-schemas";
+import { useRouteParams } from "@/lib/routing/use-route-params";
 import { CompetitionRow } from "./competition-row";
 import { GroupTable } from "./group-table";
 import { Podium } from "./podium";
 import { Scoreboard } from "./scoreboard";
 
-type StageView = "knockout" | "groups" | "other";
+const STAGE_VIEWS = ["knockout", "groups", "other"] as const;
+type StageView = (typeof STAGE_VIEWS)[number];
+
+const paramsSchema = v.object({ view: createOptionalParam(v.picklist(STAGE_VIEWS)) });
 
 const VIEWS_BY_PHASE: Record<Phase["kind"], StageView> = {
   knockout: "knockout",
@@ -38,8 +44,8 @@ export function CategoryResults({ competition, matches }: EventCategoryResults):
     [matches],
   );
   const views = [...stagesByView.keys()];
-  const [chosenView, setChosenView] = useState<StageView>();
-  const view = chosenView ?? views[0] ?? "other";
+  const [params, setParams] = useRouteParams(paramsSchema);
+  const view = views.find((candidate) => candidate === params.view) ?? views[0] ?? "other";
 
   const sections = (stagesByView.get(view) ?? []).map((stage) => ({
     key: stage.key,
@@ -73,7 +79,7 @@ export function CategoryResults({ competition, matches }: EventCategoryResults):
               label={t("views.label")}
               options={views.map((value) => ({ value, label: t(`views.${value}`) }))}
               value={view}
-              onChange={setChosenView}
+              onChange={(value) => setParams({ view: value })}
             />
           )}
         </>

@@ -56,7 +56,12 @@ export function CompetitionsScreen(): ReactNode {
     <Screen title={t("title")}>
       <Column paddingHorizontal="$4" paddingVertical="$1" flexDirection="row" gap="$2">
         <View flex={1}>
-          <SearchBox label={t("field")} value={text} onChangeText={setText} />
+          <SearchBox
+            label={t("field")}
+            placeholder={t("fieldPlaceholder")}
+            value={text}
+            onChangeText={setText}
+          />
         </View>
         <SeasonFilter
           seasons={seasons}

@@ -37,7 +37,7 @@ function ScoreLine({ side, isMarked }: { side: AthleteMatch; isMarked: boolean }
               key={index}
               variant="caption"
               numeric
-              minWidth={21}
+              minWidth={23}
               textAlign="center"
               fontWeight={isEmphasized ? "700" : "500"}
               muted={!isEmphasized}

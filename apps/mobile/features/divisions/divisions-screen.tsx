@@ -1,11 +1,4 @@
-import {
-  CATEGORIES,
-  getCategories,
-  getRatingBands,
-  isCategoryOf,
-  type Category,
-  type Gender,
-} from "@set-a-set/domain";
+import { CATEGORIES, fitCategory, getCategories, getRatingBands } from "@set-a-set/domain";
 import { ChipScroller, LetterChips, ToggleChip } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -28,10 +21,6 @@ const paramsSchema = v.object({
   category: v.fallback(v.picklist(CATEGORIES), "A"),
   view: createOptionalParam(v.literal("risers")),
 });
-
-function fitCategory(gender: Gender, category: Category): Category {
-  return isCategoryOf(gender, category) ? category : "A";
-}
 
 export function DivisionsScreen(): ReactNode {
   const { t } = useTranslation(["ranking", "common"]);
@@ -92,6 +81,11 @@ export function DivisionsScreen(): ReactNode {
           filter={filter}
           row={row}
           onJump={setParams}
+          title={
+            state
+              ? t("division.titleInState", { category, state })
+              : t("common:category.name", { category })
+          }
           controls={controls}
           renderAction={(athleteCount) => (
             <SaveDivision filter={filter} athleteCount={athleteCount} />

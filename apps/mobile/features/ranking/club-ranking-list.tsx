@@ -28,7 +28,7 @@ function ClubStandingRow({ club, athleteCount, meanRating, position }: ClubStand
           </Text>
         ) : (
           <Text variant="heading" numeric>
-            {t("ranking.mean", { meanRating })}
+            {t("meanRating", { meanRating })}
           </Text>
         )}
       </ListRow>

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 
 interface ListHeaderProps {
   controls: ReactNode;
-  /** What the list is ordered by. */
   title: string;
   description: string;
   action?: ReactNode;
@@ -14,7 +13,7 @@ export function ListHeader({ controls, title, description, action }: ListHeaderP
     <YStack gap="$2">
       {controls}
       <XStack flexWrap="wrap" alignItems="center" columnGap="$2" paddingTop="$1">
-        <YStack flexGrow={1} flexShrink={1} flexBasis={130}>
+        <YStack flexGrow={1} flexShrink={1} flexBasis={100}>
           <Text variant="small" fontWeight="700" role="heading" aria-level={2}>
             {title}
           </Text>

@@ -1,5 +1,5 @@
 import { getAbsoluteDivisions, type AbsoluteDivision, type Gender } from "@set-a-set/domain";
-import { Chip, ChipScroller, Column, LetterChips, ViewTabs } from "@set-a-set/ui";
+import { Chip, ChipRow, Column, LetterChips, View, ViewTabs, XStack } from "@set-a-set/ui";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -42,7 +42,12 @@ export function RankingScreen(): ReactNode {
 
   const controls = (
     <>
-      <GenderTabs value={gender} onChange={handleGenderChange} />
+      <XStack gap="$2">
+        <View flex={1}>
+          <GenderTabs value={gender} onChange={handleGenderChange} />
+        </View>
+        <StateFilter value={state} onChange={(value) => changeList({ state: value })} />
+      </XStack>
       {division && (
         <LetterChips
           label={t("absolute.division")}
@@ -51,12 +56,11 @@ export function RankingScreen(): ReactNode {
           onChange={(value) => changeList({ division: value })}
         />
       )}
-      <ChipScroller>
-        <StateFilter value={state} onChange={(value) => changeList({ state: value })} />
-        {view === "rating" && (
+      {view === "rating" && (
+        <ChipRow>
           <RecentPlayFilter value={played} onChange={(value) => changeList({ played: value })} />
-        )}
-      </ChipScroller>
+        </ChipRow>
+      )}
     </>
   );
 
@@ -95,6 +99,7 @@ export function RankingScreen(): ReactNode {
           filter={{ gender, state, playedSince: getPlayedSince(played) }}
           row={row}
           onJump={setParams}
+          title={state ? t("rating.titleInState", { state }) : t("rating.title")}
           controls={controls}
           emptyState={emptyState}
         />

@@ -9,11 +9,13 @@ interface StandingListRowProps {
   athlete: StandingRow;
   /** Set it when a filter makes the row's position differ from the national one. */
   showsNationalRank: boolean;
+  showsMedal: boolean;
 }
 
 export const StandingListRow = memo(function StandingListRow({
   athlete,
   showsNationalRank,
+  showsMedal,
 }: StandingListRowProps): ReactNode {
   const { t } = useTranslation("ranking");
   const { position, nationalRank, weeklyChange } = athlete;
@@ -25,7 +27,7 @@ export const StandingListRow = memo(function StandingListRow({
       caption={weeklyChange !== 0 && <ChangeIndicator change={weeklyChange} />}
       leading={
         <YStack minWidth={44} marginHorizontal={-4} alignItems="center">
-          <PositionBadge position={position} />
+          <PositionBadge position={position} showsMedal={showsMedal} />
           {positionChange !== 0 && (
             <ChangeIndicator
               change={positionChange}

@@ -1,4 +1,5 @@
 import { useStandings, type StandingsFilter } from "@set-a-set/api-client";
+import { PODIUM_SIZE } from "@set-a-set/domain";
 import { Button } from "@set-a-set/ui";
 import ChevronsUp from "lucide-react-native/icons/chevrons-up";
 import { useState, type ReactNode } from "react";
@@ -11,12 +12,14 @@ import type { JumpTarget } from "./use-my-standing";
 
 const LOADED_ROWS_ABOVE = 25;
 const VISIBLE_ROWS_ABOVE = 2;
+const MAX_MEDAL_COUNT = 6;
 
 interface StandingsListProps {
   filter: StandingsFilter;
   /** The index of the row to open at. The list then loads from just above that row. */
   row: number | undefined;
   onJump: (target: JumpTarget) => void;
+  title: string;
   controls: ReactNode;
   emptyState: ReactNode;
   renderAction?: (athleteCount: number) => ReactNode;
@@ -27,6 +30,7 @@ export function StandingsList({
   filter,
   row = 0,
   onJump,
+  title,
   controls,
   emptyState,
   renderAction,
@@ -37,6 +41,9 @@ export function StandingsList({
   const [jumpCount, setJumpCount] = useState(0);
   const { category, state, playedSince } = filter;
   const showsNationalRank = !category && Boolean(state ?? playedSince);
+  // Thousands of newcomers can share the first position of the lowest category.
+  const rowAfterMedals = pages.data?.athletes[MAX_MEDAL_COUNT];
+  const showsMedals = offset === 0 && (!rowAfterMedals || rowAfterMedals.position > PODIUM_SIZE);
 
   function handleJump(target: JumpTarget): void {
     setJumpCount(jumpCount + 1);
@@ -53,14 +60,18 @@ export function StandingsList({
         }
         pages={pages}
         renderRow={(athlete) => (
-          <StandingListRow athlete={athlete} showsNationalRank={showsNationalRank} />
+          <StandingListRow
+            athlete={athlete}
+            showsNationalRank={showsNationalRank}
+            showsMedal={showsMedals}
+          />
         )}
         emptyState={emptyState}
         header={
           <>
             <ListHeader
               controls={controls}
-              title={state ? t("rating.titleInState", { state }) : t("rating.title")}
+              title={title}
               description={pages.data ? t("athleteCount", { count: pages.data.total }) : ""}
               action={pages.data && renderAction?.(pages.data.total)}
             />

@@ -30,9 +30,14 @@ export function Badge({ tone = "neutral", ...props }: TextProps & { tone?: Badge
 
 const MEDAL_COLORS = ["$gold", "$silver", "$bronze"] as const;
 
+interface PositionBadgeProps {
+  position: number;
+  showsMedal?: boolean;
+}
+
 /** Shows `position` on a medal for 1 to 3, and as plain text after that. */
-export function PositionBadge({ position }: { position: number }): ReactNode {
-  const medalColor = MEDAL_COLORS[position - 1];
+export function PositionBadge({ position, showsMedal = true }: PositionBadgeProps): ReactNode {
+  const medalColor = showsMedal ? MEDAL_COLORS[position - 1] : undefined;
   return (
     <Badge
       minWidth={28}
