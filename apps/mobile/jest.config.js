@@ -1,0 +1,37 @@
+// These packages ship untranspiled ES modules or Flow.
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "tamagui",
+  "@tamagui",
+  "lucide-react-native",
+  "@shopify",
+  "victory",
+  "d3-",
+  "internmap",
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.test.tsx"],
+    setupFilesAfterEnv: ["./test/setup-native-modules.ts"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    transform: {
+      "\\.(mjs|[jt]sx?)$": [
+        "babel-jest",
+        {
+          caller: { name: "metro", bundler: "metro", platform },
+          // Jest runs CommonJS, where `import()` is unavailable.
+          plugins: ["@babel/plugin-transform-dynamic-import"],
+        },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+  })),
+};
