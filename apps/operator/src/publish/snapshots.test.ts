@@ -107,6 +107,24 @@ describe("a profile's history", () => {
     ]);
   });
 
+  test("leaves out an event that the list did not include yet", async () => {
+    await importFromSite([createAthlete(1), createProfile(1, { events: [lateEvent, ...events] })]);
+    expect(await selectSnapshots()).toEqual([...backfill, "2025-03-10 1420 C"]);
+  });
+
+  test("shows each change once when an earlier event was rated last", async () => {
+    const ratedOutOfOrder = [
+      createProfileEvent("2025-02-08", 1400, 1405),
+      createProfileEvent("2025-01-11", 1405, 1420),
+    ];
+    await importFromSite([createAthlete(1), createProfile(1, { events: ratedOutOfOrder })]);
+    expect(await selectSnapshots()).toEqual([
+      "2025-02-03 1400 C",
+      "2025-02-10 1420 C",
+      "2025-03-10 1420 C",
+    ]);
+  });
+
   test("fills nothing after a first read that had no events", async () => {
     await importFromSite([createAthlete(1), createProfile(1)]);
     await importFromSite(laterRun, { today: "2025-03-19" });

@@ -17,6 +17,7 @@ import type {
   ProfileMatch,
   ProfileRecord,
 } from "../import/records";
+import { sortByRatingOrder } from "./rating-order";
 import type { StagingTable } from "./staging-tables";
 
 /** An undefined value is stored as null. */
@@ -105,7 +106,9 @@ function findEvent(events: readonly ProfileEvent[], match: ProfileMatch): Profil
     .sort((left, right) => getDistance(left) - getDistance(right))[0];
 }
 
-function convertProfile({ athleteId, name, state, events, matches }: ProfileRecord): StagedRow[] {
+function convertProfile(profile: ProfileRecord): StagedRow[] {
+  const { athleteId, name, state, matches } = profile;
+  const events = sortByRatingOrder(profile.events);
   const eventRows = events.map((event): StagedRow => {
     const values = {
       athlete_id: athleteId,

@@ -92,6 +92,13 @@ describe("a correction", () => {
     ]);
   });
 
+  test("can move a number to the namesake on the other side", async () => {
+    const namesake = { name: "Ana Souza" };
+    await importFromFile([...athletes, createMatch({ athleteB: namesake })]);
+    await importFromFile([createMatch({ athleteA: namesake, athleteB: createSide(1) })]);
+    expect(await selectMatches()).toMatchObject([{ athlete_a_id: null, athlete_b_id: 1 }]);
+  });
+
   test("of a date moves the competition's dates", async () => {
     await importFromFile([
       ...athletes,

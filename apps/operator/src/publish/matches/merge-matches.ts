@@ -56,9 +56,10 @@ const IS_MIRRORED = sql`(
 
 /** Keeps what is stored about the athlete on `side` wherever the incoming row does not carry it. */
 function mergeSide({ sourceName }: PublishContext, side: SideColumns): MatchValues {
+  const oppositeSide = getOppositeSide(side);
   const getIncoming = (field: SideField): Sql => sql.id("incoming", side[field]);
   const getStored = (field: SideField): Sql => sql`
-    case when ${IS_MIRRORED} then ${sql.id("stored", getOppositeSide(side)[field])}
+    case when ${IS_MIRRORED} then ${sql.id("stored", oppositeSide[field])}
     else ${sql.id("stored", side[field])} end
   `;
   const keepStoredIf = (condition: Sql, field: SideField): MatchValues => ({
@@ -68,15 +69,19 @@ function mergeSide({ sourceName }: PublishContext, side: SideColumns): MatchValu
 
   const isUnnamed = sql`(${getIncoming("athleteId")}, ${getIncoming("name")}) is null`;
   const isUnchanged = sql`(
-    ${isUnnamed} or ${isSameAthlete(side, SIDE_A)} or ${isSameAthlete(side, SIDE_B)}
+    ${isUnnamed} or case when ${IS_MIRRORED}
+    then ${isSameAthlete(side, oppositeSide)} else ${isSameAthlete(side, side)} end
   )`;
+  // When namesakes meet, a correction can move the number to the other side.
+  const keepsNumber = sql`${isUnchanged}
+    and ${getStored("athleteId")} is distinct from ${sql.id("incoming", oppositeSide.athleteId)}`;
   // The points of a result that the federation reversed no longer belong to it.
   const keepsPoints =
     sourceName === "federation"
       ? sql`${isUnchanged} and (incoming.winner_side is distinct from stored.winner_side) = ${IS_MIRRORED}`
       : isUnchanged;
   return {
-    ...keepStoredIf(isUnchanged, "athleteId"),
+    ...keepStoredIf(keepsNumber, "athleteId"),
     ...keepStoredIf(sql`${isUnchanged} and ${getIncoming("athleteId")} is null`, "unlistedId"),
     ...keepStoredIf(isUnchanged, "name"),
     ...keepStoredIf(keepsPoints, "ratingBefore"),

@@ -1,10 +1,20 @@
 import { sql } from "kysely";
+import { MAX_RATING_DELAY_DAYS } from "../../staging/rating-order";
 import { mergeRows } from "../merge-rows";
 import { executeStatement, type PublishContext, type Sql } from "../publish-context";
 import { selectBandCategory } from "../rating-bands";
 
-/** The federation rates an event up to two months late; the rest is margin. */
-const MAX_RATING_DELAY_DAYS = sql.lit(91);
+const MAX_DELAY_DAYS = sql.lit(MAX_RATING_DELAY_DAYS);
+
+/** A profile is read after the list, so its newest events may have moved on from the first snapshot. */
+const FIRST_LATER_EVENT_DATE = sql`(
+  select case when rating_after_event <> earliest.rating then event_date end
+  from staged_profile_events
+  where athlete_id = profile.athlete_id and unit_id = profile.unit_id
+    and earliest.rating in (rating_before, rating_after_event)
+    and event_date >= earliest.week_start - ${MAX_DELAY_DAYS}
+  order by row_order limit 1
+)`;
 
 /**
  * `profile_reads` has each staged profile with the athlete's first snapshot. `rating_changes` has
@@ -14,7 +24,8 @@ const CREATE_HISTORY_TABLES = sql`
   create temporary table profile_reads on commit drop as
   select profile.athlete_id, athletes.gender, listed.profile_week as previous_read_week,
     earliest.week_start as first_week, earliest.rating as first_rating,
-    earliest.category as first_category
+    earliest.category as first_category,
+    least(${FIRST_LATER_EVENT_DATE}, earliest.week_start + 7) as backfill_end_date
   from staged_profiles as profile
   join athletes on athletes.id = profile.athlete_id
   left join listed_athletes as listed using (athlete_id)
@@ -49,9 +60,10 @@ export function selectRatedWeek({ weekStart }: PublishContext): Sql {
   return sql`coalesce(
     (
       ${laterChanges} and rating = staged.rating_after_event
-        and week_start <= staged.event_date + ${MAX_RATING_DELAY_DAYS}
+        and week_start <= staged.event_date + ${MAX_DELAY_DAYS}
     ),
-    case when previous_read_week is null and staged.event_date < first_week + 7
+    case when previous_read_week is null
+      and (staged.event_date < backfill_end_date or staged.rating_after_event = first_rating)
       then least(date_trunc('week', staged.event_date::timestamp)::date + 7, first_week) end,
     (${laterChanges}),
     ${weekStart}::date
