@@ -16,9 +16,12 @@ function createMigrator(database: Database): Migrator {
   return new Migrator({ db: database, provider });
 }
 
-/** Applies the pending migrations in one transaction and returns their names. */
-export async function migrateDatabase(database: Database): Promise<string[]> {
-  const { error, results = [] } = await createMigrator(database).migrateToLatest();
+/** Applies the pending migrations, up to `targetName` if given, and returns their names. */
+export async function migrateDatabase(database: Database, targetName?: string): Promise<string[]> {
+  const migrator = createMigrator(database);
+  const { error, results = [] } = await (targetName
+    ? migrator.migrateTo(targetName)
+    : migrator.migrateToLatest());
   if (error) throw error;
   return results.map((result) => result.migrationName);
 }
