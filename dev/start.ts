@@ -12,7 +12,8 @@ import { dropDatabase, ensureDatabase } from "./local-database";
 import { printInstructions, readFaultCommands } from "./terminal";
 
 const DEFAULT_PORT = 3000;
-const DEV_DATA = { size: 2000, weekCount: 157 };
+/** Three years, whose last weekend changes the top of both rankings. */
+const DEV_DATA = { size: 2000, weekCount: 156 };
 
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((list) => list ?? []);
