@@ -11,6 +11,7 @@ import type { ListParams } from "@/features/ranking/list-params";
 import { getPlayedSince, RecentPlayFilter } from "@/features/ranking/recent-play";
 import { DivisionFilters, type DivisionFilter } from "@/features/search/division-filters";
 import { joinDetails } from "@/lib/language/formatters";
+import { useFormatters } from "@/lib/language/use-formatters";
 
 type RosterFilter = DivisionFilter & Partial<Pick<ListParams, "played">>;
 

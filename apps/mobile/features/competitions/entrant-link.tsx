@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 
-const FRAME = { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE, paddingVertical: 2 };
+const FRAME = { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE, paddingVertical: 4 };
 
 /** An entrant's name. It opens the profile, unless the entrant is name-only or hidden. */
 export function EntrantLink({ entrant, ...props }: TextProps & { entrant: Entrant }): ReactNode {

@@ -1,11 +1,10 @@
 import { getAbsoluteDivisions, type AbsoluteDivision, type Gender } from "@set-a-set/domain";
-import { Chip, ChipRow, Column, LetterChips, View, ViewTabs, XStack } from "@set-a-set/ui";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { ChipRow, Column, LetterChips, View, ViewTabs, XStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GenderTabs, StateFilter } from "@/components/filters";
-import { RouteLink } from "@/components/route-link";
 import { Screen } from "@/components/screen";
+import { CompetitionsLink } from "@/features/competitions/competitions-link";
 import { ShareButton } from "@/features/share/share-button";
 import { useRouteParams } from "@/lib/routing/use-route-params";
 import { AbsoluteList } from "./absolute-list";
@@ -26,7 +25,7 @@ function fitDivision(gender: Gender, division: AbsoluteDivision): AbsoluteDivisi
 }
 
 export function RankingScreen(): ReactNode {
-  const { t } = useTranslation(["ranking", "competitions", "common"]);
+  const { t } = useTranslation(["ranking", "common"]);
   const [params, setParams] = useRouteParams(rankingParamsSchema);
   const { view, gender, state, row } = params;
   const played = view === "rating" ? params.played : undefined;
@@ -76,9 +75,7 @@ export function RankingScreen(): ReactNode {
       title={t("common:tabs.ranking")}
       actions={
         <>
-          <RouteLink href="/competitions">
-            <Chip label={t("competitions:title")} trailingIcon={ChevronRight} />
-          </RouteLink>
+          <CompetitionsLink />
           <ShareButton
             title={t("common:tabs.ranking")}
             path={getRankingHref({ ...params, played, division })}

@@ -41,8 +41,11 @@ export function StandingsList({
   const [jumpCount, setJumpCount] = useState(0);
   const { category, state, playedSince } = filter;
   const showsNationalRank = !category && Boolean(state ?? playedSince);
+  const athletes = pages.data?.athletes ?? [];
+  // A link can outlive its list, so `row` can be past the last row.
+  const scrollIndex = Math.min(row - offset, athletes.length) - VISIBLE_ROWS_ABOVE;
   // Thousands of newcomers can share the first position of the lowest category.
-  const rowAfterMedals = pages.data?.athletes[MAX_MEDAL_COUNT];
+  const rowAfterMedals = athletes[MAX_MEDAL_COUNT];
   const showsMedals = offset === 0 && (!rowAfterMedals || rowAfterMedals.position > PODIUM_SIZE);
 
   function handleJump(target: JumpTarget): void {
@@ -55,9 +58,7 @@ export function StandingsList({
       <AthletePageList
         // The list applies `initialScrollIndex` once, so every jump needs a new list.
         key={`${row}/${jumpCount}`}
-        initialScrollIndex={
-          row > VISIBLE_ROWS_ABOVE ? row - VISIBLE_ROWS_ABOVE - offset : undefined
-        }
+        initialScrollIndex={scrollIndex > 0 ? scrollIndex : undefined}
         pages={pages}
         renderRow={(athlete) => (
           <StandingListRow
