@@ -10,6 +10,7 @@ import { Redirect, router, useLocalSearchParams } from "expo-router";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Deferred } from "@/components/deferred";
 import { MissingAthleteRow } from "@/components/missing-athlete-row";
 import { RemoveAthleteButton } from "@/components/remove-athlete-button";
 import { ResourceView } from "@/components/resource-view";
@@ -24,6 +25,8 @@ import { ComparedAthleteRow } from "./compared-athlete-row";
 import { FiguresSection } from "./figures-section";
 import { MeetingsSection } from "./meetings-section";
 import { useComparedAthletes } from "./use-compared-athletes";
+
+const GRAPH_SKELETON = <CardsSkeleton heights={[400]} />;
 
 function joinNames(athletes: readonly AthleteRow[]): string {
   return athletes.map(({ name }) => shortenPersonName(name)).join(", ");
@@ -100,15 +103,17 @@ export function CompareScreen(): ReactNode {
           </RouteLink>
         </RowsCard>
         {!isLoading && <MissingHistoriesNotice athletes={unsavedAthletes} />}
-        {histories.length > 0 ? (
-          <RatingGraph histories={histories} />
-        ) : (
-          isLoading && <CardsSkeleton heights={[320]} />
-        )}
-        <FiguresSection columns={columns} rows={figureRows} />
-        {athletes.length >= MIN_COMPARED_COUNT && (
-          <MeetingsSection columns={columns} rows={meetingsRows} />
-        )}
+        <Deferred fallback={GRAPH_SKELETON}>
+          {histories.length > 0 ? (
+            <RatingGraph histories={histories} />
+          ) : (
+            isLoading && GRAPH_SKELETON
+          )}
+          <FiguresSection columns={columns} rows={figureRows} />
+          {athletes.length >= MIN_COMPARED_COUNT && (
+            <MeetingsSection columns={columns} rows={meetingsRows} />
+          )}
+        </Deferred>
       </>
     );
   }

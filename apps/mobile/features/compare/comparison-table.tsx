@@ -69,6 +69,7 @@ export function ComparisonTable({ label, columns, children }: ComparisonTablePro
             role="columnheader"
             aria-label={column.athlete.name}
             gap="$1"
+            paddingHorizontal="$1"
           >
             <OrdinalBadge column={column} />
             <Text variant="caption" strong textAlign="center" maxWidth="100%">

@@ -88,18 +88,21 @@ interface OpponentCardProps {
 }
 
 export function OpponentCard({ me, opponent, action }: OpponentCardProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["groupSheet", "common"]);
   const { eventLevel } = useGroupSheet();
   const matchup = useMatchup(me.id, opponent.id);
   return (
     <RowsCard role="region" aria-label={opponent.name}>
       <OpponentHeader opponent={opponent} action={action} />
-      <EstimateRow estimate={estimateMatch(me.rating, opponent.rating, eventLevel)} />
+      <EstimateRow
+        title={t("estimates")}
+        estimate={estimateMatch(me.rating, opponent.rating, eventLevel)}
+      />
       <LastTenRow athlete={opponent} />
       <MeetingRows myId={me.id} opponentId={opponent.id} matchup={matchup} />
       <CommonOpponentsRow
         matchup={matchup}
-        athleteLabel={t("athlete.me")}
+        athleteLabel={t("common:athlete.me")}
         opponentLabel={shortenPersonName(opponent.name)}
       />
       <View padding="$4" paddingTop={10}>

@@ -1,8 +1,9 @@
 import type { AthleteRow } from "@set-a-set/domain";
-import { RowsCard, Text, XStack, YStack } from "@set-a-set/ui";
+import { CardsSkeleton, RowsCard, Text, XStack, YStack } from "@set-a-set/ui";
 import { useRef, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
+import { Deferred } from "@/components/deferred";
 import { MissingAthleteRow } from "@/components/missing-athlete-row";
 import { RemoveAthleteButton } from "@/components/remove-athlete-button";
 import type { ScreenScrollHandle } from "@/components/screen-scroll";
@@ -12,6 +13,8 @@ import { MAX_GROUP_OPPONENT_COUNT, useRecordActions } from "@/lib/records";
 import { GroupSummary } from "./group-summary";
 import { OpponentCard } from "./opponent-card";
 import { useOpponentIds } from "./use-opponent-ids";
+
+const CARD_HEIGHT = 480;
 
 interface OpponentListProps {
   me: AthleteRow;
@@ -64,15 +67,17 @@ export function OpponentList({ me, scrollView }: OpponentListProps): ReactNode {
         </Text>
         <EventLevelChip />
       </XStack>
-      {lookups.map((lookup) => (
-        <View
-          key={lookup.id}
-          collapsable={false}
-          ref={(card) => void cards.current.set(lookup.id, card)}
-        >
-          {renderCard(lookup)}
-        </View>
-      ))}
+      <Deferred fallback={<CardsSkeleton heights={[CARD_HEIGHT]} />}>
+        {lookups.map((lookup) => (
+          <View
+            key={lookup.id}
+            collapsable={false}
+            ref={(card) => void cards.current.set(lookup.id, card)}
+          >
+            {renderCard(lookup)}
+          </View>
+        ))}
+      </Deferred>
       {lookups.length === MAX_GROUP_OPPONENT_COUNT && (
         <Text variant="caption" muted>
           {t("full", { limit: MAX_GROUP_OPPONENT_COUNT })}

@@ -4,6 +4,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AthleteListRow } from "@/components/athlete-list-row";
+import { PagedRows } from "@/components/paged-rows";
 
 const SUMMARY_ENTRY_COUNT = 2;
 
@@ -20,6 +21,17 @@ interface DigestLineProps {
   icon: LucideIcon;
   title: string;
   entries: DigestEntry[];
+}
+
+function renderEntry({ athlete, figure, caption }: DigestEntry): ReactNode {
+  const captionText = caption && (
+    <Text variant="caption" muted>
+      {caption}
+    </Text>
+  );
+  return (
+    <AthleteListRow key={athlete.id} athlete={athlete} figure={figure} caption={captionText} />
+  );
 }
 
 /** Names the first athletes of `entries`, and lists all of them when it is expanded. */
@@ -58,20 +70,7 @@ export function DigestLine({ icon, title, entries }: DigestLineProps): ReactNode
         </>
       }
     >
-      {entries.map(({ athlete, figure, caption }) => (
-        <AthleteListRow
-          key={athlete.id}
-          athlete={athlete}
-          figure={figure}
-          caption={
-            caption && (
-              <Text variant="caption" muted>
-                {caption}
-              </Text>
-            )
-          }
-        />
-      ))}
+      <PagedRows items={entries} renderRow={renderEntry} />
     </Disclosure>
   );
 }

@@ -1,7 +1,8 @@
-import type { CommonOpponent, WinLossRecord } from "@set-a-set/domain";
+import { shortenPersonName, type CommonOpponent, type WinLossRecord } from "@set-a-set/domain";
 import { Disclosure, ListRow, Text, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PagedRows } from "@/components/paged-rows";
 import { RouteLink } from "@/components/route-link";
 import { formatRecord } from "@/lib/language/formatters";
 import { RecordBadge } from "./record-badge";
@@ -43,7 +44,7 @@ function OpponentRow({
     <RouteLink href={`/athletes/${opponent.id}`}>
       <ListRow aria-label={label} paddingRight={ROW_END_PADDING}>
         <Text variant="small" flex={1}>
-          {opponent.name}
+          {shortenPersonName(opponent.name)}
         </Text>
         <RecordBadge record={opponent.first} minWidth={COLUMN_WIDTH} />
         <RecordBadge record={opponent.second} minWidth={COLUMN_WIDTH} />
@@ -73,9 +74,10 @@ export function CommonOpponentsRow({
         </>
       }
     >
-      {opponents.map((opponent) => (
-        <OpponentRow key={opponent.id} opponent={opponent} {...labels} />
-      ))}
+      <PagedRows
+        items={opponents}
+        renderRow={(opponent) => <OpponentRow key={opponent.id} opponent={opponent} {...labels} />}
+      />
     </Disclosure>
   );
 }

@@ -24,11 +24,20 @@ function EstimateFigure({ label, value, color }: EstimateFigureProps): ReactNode
   );
 }
 
-export function EstimateRow({ estimate }: { estimate: MatchEstimate }): ReactNode {
+interface EstimateRowProps {
+  /** Says that the figures are estimates, and whose. */
+  title: string;
+  estimate: MatchEstimate;
+}
+
+export function EstimateRow({ title, estimate }: EstimateRowProps): ReactNode {
   const { t } = useTranslation("matchup", { keyPrefix: "estimate" });
   const { winChance, pointsForWin, pointsForLoss } = estimate;
   return (
-    <StaticRow flexWrap="wrap">
+    <StaticRow flexWrap="wrap" rowGap="$1">
+      <Text variant="small" strong width="100%">
+        {title}
+      </Text>
       <EstimateFigure
         label={t("chance")}
         value={t("percent", { value: winChance })}

@@ -21,10 +21,10 @@ export function MatchupFigures({ athlete, opponent }: MatchupFiguresProps): Reac
   return (
     <Section title={t("estimate.title")} action={<EventLevelChip />}>
       <RowsCard>
-        <Text variant="small" strong paddingHorizontal="$4" paddingTop="$3">
-          {t("estimate.subject", { name: athlete.name })}
-        </Text>
-        <EstimateRow estimate={estimateMatch(athlete.rating, opponent.rating, eventLevel)} />
+        <EstimateRow
+          title={t("estimate.subject", { name: athlete.name })}
+          estimate={estimateMatch(athlete.rating, opponent.rating, eventLevel)}
+        />
         <CommonOpponentsRow
           matchup={matchup}
           athleteLabel={shortenPersonName(athlete.name)}

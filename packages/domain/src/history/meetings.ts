@@ -11,12 +11,12 @@ export function findMeetings(
   athleteId: string,
   opponentId: string,
 ): HeadToHead | undefined {
-  const ids: (string | null)[] = [athleteId, opponentId];
+  const isEither = (id: string | null): boolean => id === athleteId || id === opponentId;
   // One history can be an older saved copy, so the longer list of meetings is the complete one.
   const [meetings] = histories
-    .filter(({ athlete }) => ids.includes(athlete.id))
+    .filter(({ athlete }) => isEither(athlete.id))
     .map(({ matches }) =>
-      matches.filter((match) => ids.includes(match.athleteAId) && ids.includes(match.athleteBId)),
+      matches.filter((match) => isEither(match.athleteAId) && isEither(match.athleteBId)),
     )
     .sort((left, right) => right.length - left.length);
   return meetings && getHeadToHead(orientMatches(meetings, athleteId), opponentId);
