@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { bundlePrograms } from "./bundle-programs";
+import { generateServiceWorker } from "./service-worker";
 
 const ROOT_DIRECTORY = join(import.meta.dirname, "../..");
 const WEB_EXPORT_DIRECTORY = join(ROOT_DIRECTORY, "apps/mobile/dist");
@@ -21,6 +22,7 @@ async function writeCompressedCopies(path: string): Promise<void> {
 
 async function copyWebApp(webDirectory: string): Promise<void> {
   await cp(WEB_EXPORT_DIRECTORY, webDirectory, { recursive: true });
+  await generateServiceWorker(webDirectory);
   const entries = await readdir(webDirectory, { recursive: true, withFileTypes: true });
   const files = entries.filter((entry) => entry.isFile() && COMPRESSIBLE_FILE.test(entry.name));
   await Promise.all(files.map((file) => writeCompressedCopies(join(file.parentPath, file.name))));
