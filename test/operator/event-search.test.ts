@@ -2,9 +2,8 @@ import { expect, test } from "vitest";
 import { createFederationFixture, type FederationFixture } from "./support/federation-fixture";
 import { expectDatabaseToEqualWorld, listPlayedEventIds } from "./support/world-truth";
 
-async function listCompetitionIds({ pool }: FederationFixture) {
-  const { rows } = await pool.query("select id::integer from competitions order by 1");
-  return rows.map(({ id }) => id);
+function listCompetitionIds({ selectValues }: FederationFixture) {
+  return selectValues("select id::integer from competitions order by 1");
 }
 
 function renumberFirstPlayedEvent({ site: { world } }: FederationFixture, newId: number) {

@@ -46,7 +46,7 @@ test("a killed process is marked failed, and its staged profiles are kept", asyn
   const fixture = await createFederationFixture();
   await runAndKillImport(fixture, ({ kind }) => kind === "event");
   await fixture.importFederation();
-  const { rows } = await fixture.pool.query("select status from sync_runs order by id");
+  const rows = await fixture.selectRows("select status from sync_runs order by id");
   expect(rows).toEqual([{ status: "failed" }, { status: "ok" }]);
   expect(fixture.getRequestedIds("profile").size).toBe(0);
   await expectDatabaseToEqualWorld(fixture);

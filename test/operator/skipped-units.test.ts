@@ -56,7 +56,7 @@ test("many faulty profiles fail every run until they are readable", async () => 
 });
 
 test("unreadable results in every played event fail the run, however many events are only announced", async () => {
-  const { site, importFederation } = await createFederationFixture({ date: "2026-02-02" });
+  const { site, importFederation } = await createFederationFixture({ date: "2026-02-16" });
   const announcedEvent = site.world.events.at(-1)!;
   for (let offset = 1; offset <= 30; offset++)
     site.world.events.push({ ...announcedEvent, id: announcedEvent.id + offset });

@@ -75,13 +75,11 @@ test("a settled event is read again only on request", async () => {
 });
 
 test("a match that arrives after the profiles were read gets their points", async () => {
-  const { site, pool, importFederation, getRequestedIds } = await createFederationFixture();
+  const { site, selectRows, importFederation, getRequestedIds } = await createFederationFixture();
   await importFederation({ eventIds: [] });
   await importFederation({ eventIds: listPlayedEventIds(site.world) });
   const match = listPlayedMatches(site.world).find(({ a }) => a.ratingChange !== null)!;
-  const { rows } = await pool.query("select rating_change_a from matches where id = $1", [
-    match.key,
-  ]);
+  const rows = await selectRows(`select rating_change_a from matches where id = '${match.key}'`);
   expect(getRequestedIds("profile").size).toBe(0);
   expect(rows).toEqual([{ rating_change_a: match.a.ratingChange }]);
 });
@@ -99,13 +97,12 @@ test("matches are linked to an athlete who reaches the lists after playing them"
 });
 
 test("a hidden athlete stays hidden", async () => {
-  const { site, database, pool, importFederation, advanceDays } = await createFederationFixture();
+  const { site, database, selectRows, importFederation, advanceDays } =
+    await createFederationFixture();
   const { id } = site.world.athletes[0]!;
   await importFederation();
   await hideAthlete(database, id);
   advanceDays(7);
   await importFederation();
-  expect((await pool.query("select athlete_id from hidden_athletes")).rows).toEqual([
-    { athlete_id: id },
-  ]);
+  expect(await selectRows("select athlete_id from hidden_athletes")).toEqual([{ athlete_id: id }]);
 });

@@ -61,7 +61,10 @@ const INCIDENTS_BY_WEEK: Record<number, Incident> = {
   46: failRun({ kind: "changed-markup" }),
 };
 
-async function expectSnapshotsToEqualWorld({ pool, site }: FederationFixture, weeks: string[]) {
+async function expectSnapshotsToEqualWorld(
+  { selectRows, site }: FederationFixture,
+  weeks: string[],
+) {
   const athletes = site.world.athletes.toSorted((left, right) => left.id - right.id);
   const expected = athletes.flatMap((athlete) => {
     const { id, listedFrom, departedOn } = athlete;
@@ -69,7 +72,7 @@ async function expectSnapshotsToEqualWorld({ pool, site }: FederationFixture, we
       .filter((week) => listedFrom && week >= listedFrom && !(departedOn && week >= departedOn))
       .map((week) => ({ id, ...getListing(athlete, week), weekStart: week }));
   });
-  const { rows } = await pool.query(`
+  const rows = await selectRows(`
     select athlete_id as id, week_start as "weekStart", rating, category
     from rating_snapshots order by athlete_id, week_start
   `);
@@ -114,8 +117,8 @@ function listExpectedProfileData(world: World) {
   });
 }
 
-async function expectProfileDataToEqualWorld({ pool, site }: FederationFixture) {
-  const { rows } = await pool.query(`
+async function expectProfileDataToEqualWorld({ selectRows, site }: FederationFixture) {
+  const rows = await selectRows(`
     select id, json_build_array(rating_before_a, rating_change_a, rated_week_a) as a,
       json_build_array(rating_before_b, rating_change_b, rated_week_b) as b,
       points_a, points_b, flagged

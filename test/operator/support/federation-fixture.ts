@@ -1,12 +1,12 @@
 import { addCalendarDays } from "@set-a-set/domain";
-import { createFederationSource, runImport, type Rejection } from "@set-a-set/operator";
+import { createFederationSource } from "@set-a-set/operator";
 import { onTestFinished } from "vitest";
 import type { EventSelection } from "../../../apps/operator/src/sources/federation/crawl/events";
 import { createVirtualClock } from "../../../apps/operator/src/sources/federation/test/virtual-clock";
+import { setUpImportHarness } from "../../../apps/operator/src/test/import-harness";
 import type { SiteRequest, SiteRequestKind } from "../../../dev/federation/site/request";
 import { startFederationSite } from "../../../dev/federation/site/server";
 import type { WorldOptions } from "../../../dev/federation/world/create-world";
-import { createTestDatabase } from "../../support/database";
 
 export type FederationFixture = Awaited<ReturnType<typeof createFederationFixture>>;
 
@@ -20,16 +20,17 @@ export interface RunOptions extends EventSelection {
 
 const SMALL_WORLD: WorldOptions = { size: 60, firstSeason: 2026, date: "2026-01-26" };
 
+// One database for each test file that imports this module, emptied before each test.
+const { database, url, runSource, selectRows, selectValues } = await setUpImportHarness();
+
 export function getRunInstant(date: string) {
   return `${date}T12:00:00-03:00`;
 }
 
-/** Starts a stand-in site and an empty database for the current test. Runs use the site's date. */
+/** Starts a stand-in site for the current test. Runs use the site's date. */
 export async function createFederationFixture(worldOptions: Partial<WorldOptions> = {}) {
   const site = await startFederationSite({ ...SMALL_WORLD, ...worldOptions });
   onTestFinished(site.close);
-  const { database, pool, url, drop } = await createTestDatabase();
-  onTestFinished(drop);
 
   async function importFederation({
     rewriteBody,
@@ -48,26 +49,16 @@ export async function createFederationFixture(worldOptions: Partial<WorldOptions
     };
     const { getNow, sleep } = createVirtualClock(getRunInstant(site.world.date));
     const connection = { origin: site.origin, paceMs: 0, fetch: fetchReply, getNow, sleep };
-    const rejections: Rejection[] = [];
-    const report = await runImport({
-      database,
-      source: createFederationSource(connection, selection),
-      getNow,
-      acceptVanished,
-      signal: controller.signal,
-      reporter: {
-        reportProgress: () => {},
-        reportRejection: (rejection) => rejections.push(rejection),
-      },
-    });
-    return { ...report, rejections };
+    const source = createFederationSource(connection, selection);
+    return runSource(source, { getNow, acceptVanished, signal: controller.signal });
   }
 
   return {
     site,
     database,
-    pool,
     databaseUrl: url,
+    selectRows,
+    selectValues,
     importFederation,
     advanceDays: (dayCount: number) => site.setDate(addCalendarDays(site.world.date, dayCount)),
     /** Returns the distinct athlete, event or list numbers that the last run requested. */

@@ -7,12 +7,12 @@ import { getRunInstant, type FederationFixture } from "./federation-fixture";
 
 const SCRIPT_PATH = fileURLToPath(new URL("import-process.ts", import.meta.url));
 
-async function countAdvisoryLocks({ pool }: FederationFixture) {
-  const { rowCount } = await pool.query(`
+async function countAdvisoryLocks({ selectRows }: FederationFixture) {
+  const rows = await selectRows(`
     select from pg_locks join pg_database on pg_database.oid = database
     where locktype = 'advisory' and datname = current_database()
   `);
-  return rowCount;
+  return rows.length;
 }
 
 /** Starts an import process and sends it SIGKILL at the first request that `killAt` selects. */

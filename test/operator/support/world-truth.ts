@@ -81,28 +81,31 @@ function listExpectedMatches(world: World) {
 }
 
 /** Compares everything that the site's lists and result cards show now. */
-export async function expectDatabaseToEqualWorld({ pool, site: { world } }: FederationFixture) {
-  const athletes = await pool.query(`
+export async function expectDatabaseToEqualWorld({
+  selectRows,
+  site: { world },
+}: FederationFixture) {
+  const athletes = await selectRows(`
     select id, name, gender, state, category, rating, active, club_id from athletes order by id
   `);
-  expect(athletes.rows).toEqual(listExpectedAthletes(world));
+  expect(athletes).toEqual(listExpectedAthletes(world));
 
-  const matches = await pool.query(`
+  const matches = await selectRows(`
     select matches.id, competition_id, competitions.name as competition, date, event_category, phase,
       athlete_a_id, athlete_b_id, winner_side, walkover, flagged, sets_a, sets_b,
       points_a[1:5], points_b[1:5]
     from matches join competitions on competitions.id = competition_id order by play_order
   `);
-  expect(matches.rows).toEqual(listExpectedMatches(world));
+  expect(matches).toEqual(listExpectedMatches(world));
 
-  const rankings = await pool.query(`
+  const rankings = await selectRows(`
     select athlete_id as "athleteId", gender, division, position, points from absolute_rankings
   `);
-  expect(new Set(rankings.rows)).toEqual(new Set(world.rankings));
+  expect(new Set(rankings)).toEqual(new Set(world.rankings));
 }
 
 /** Returns every row with its transaction id, so that rewriting equal values shows as a change. */
-export async function dumpTables({ pool }: FederationFixture) {
+export function dumpTables({ selectRows }: FederationFixture) {
   const tables = [
     ["athletes", "clubs", "competitions", "matches", "rating_snapshots", "absolute_rankings"],
     ["data_version", "crawled_events", "crawled_profiles", "event_search"],
@@ -110,6 +113,5 @@ export async function dumpTables({ pool }: FederationFixture) {
   const selects = tables.map(
     (table) => `select '${table} ' || xmin || ${table}::text as row from ${table}`,
   );
-  const { rows } = await pool.query(`${selects.join(" union all ")} order by 1`);
-  return rows;
+  return selectRows(`${selects.join(" union all ")} order by 1`);
 }

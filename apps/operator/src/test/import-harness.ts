@@ -12,6 +12,7 @@ export const TODAY = "2025-03-12";
 const TABLES_IN_DELETION_ORDER = [
   "staged_units", "sync_runs", "hidden_athletes", "pending_profile_matches", "listed_athletes",
   "absolute_rankings", "rating_snapshots", "matches", "competitions", "athletes", "clubs",
+  "crawled_events", "crawled_profiles", "event_search",
 ];
 
 type Options = Partial<ImportOptions> & { today?: string };

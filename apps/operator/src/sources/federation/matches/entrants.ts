@@ -25,22 +25,29 @@ function getShortNameKey(name: string): string {
 }
 
 export function hasSameShortNames(
-  entrants: readonly Entrant[],
+  options: readonly AthleteOption[],
   cardNames: readonly string[],
 ): boolean {
-  const entrantKeys = new Set(entrants.map((entrant) => getShortNameKey(entrant.name)));
+  const optionKeys = new Set(options.map((option) => getShortNameKey(option.name)));
   const cardKeys = new Set(cardNames.map(getShortNameKey));
-  return entrantKeys.size === cardKeys.size && [...cardKeys].every((key) => entrantKeys.has(key));
+  return optionKeys.size === cardKeys.size && [...cardKeys].every((key) => optionKeys.has(key));
 }
 
-export function hasNumbersForMostNames(
-  entrants: readonly Entrant[],
+/** Returns why `options` must belong to another category, or null if they can be this one's. */
+export function findOptionsError(
+  options: readonly AthleteOption[],
+  entryNames: readonly string[],
   cardNames: readonly string[],
-): boolean {
-  const numbered = entrants.filter((entrant) => entrant.id !== undefined);
-  const numberedKeys = new Set(numbered.map((entrant) => getShortNameKey(entrant.name)));
-  const coveredNames = cardNames.filter((name) => numberedKeys.has(getShortNameKey(name)));
-  return coveredNames.length * 2 >= cardNames.length;
+): string | null {
+  const confirmed = mergeEntrants(options, entryNames).filter(({ id }) => id !== undefined);
+  const confirmedKeys = new Set(confirmed.map(({ name }) => getShortNameKey(name)));
+  const missingNames = cardNames.filter((name) => !confirmedKeys.has(getShortNameKey(name)));
+  if (missingNames.length > cardNames.length / 2) return "lacks most names on the result cards";
+
+  const knownKeys = new Set([...entryNames, ...cardNames].map(getShortNameKey));
+  const unknownCount = options.filter(({ name }) => !knownKeys.has(getShortNameKey(name))).length;
+  // A single unknown name can be another spelling.
+  return unknownCount > 1 ? `has ${unknownCount} names that are not in the category` : null;
 }
 
 /** Returns everyone in either source. Only an option that the entries confirm keeps its number. */

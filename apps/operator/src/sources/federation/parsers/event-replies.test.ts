@@ -48,3 +48,8 @@ test("trims the names in the athlete drop-down", () => {
   const body = renderCallbackReply({ result: { i: [{ value: "31", text: "ANA  DE LIMA " }] } });
   expect(parseAthleteOptions(body)).toEqual([{ id: 31, name: "ANA DE LIMA" }]);
 });
+
+test("lists a repeated drop-down item once", () => {
+  const item = { value: "31", text: "ANA DE LIMA" };
+  expect(parseAthleteOptions(renderCallbackReply({ result: { i: [item, item] } }))).toHaveLength(1);
+});

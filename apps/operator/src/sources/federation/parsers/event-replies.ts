@@ -105,7 +105,14 @@ export function assertCategorySelected(body: string, categoryCode: number): void
 /** Parses the athlete drop-down. The reply does not say which category it is for. */
 export function parseAthleteOptions(body: string): AthleteOption[] {
   const options = parseCallbackReply(body, athletesReplySchema).result.i;
-  return options.map(({ value, text }) => ({ id: value, name: collapseWhitespace(text) }));
+  const athletes = options.map(({ value, text }) => ({
+    id: value,
+    name: collapseWhitespace(text),
+  }));
+  // A repeated item must not pass for a namesake.
+  return [
+    ...new Map(athletes.map((athlete) => [`${athlete.id} ${athlete.name}`, athlete])).values(),
+  ];
 }
 
 /** Returns the full names on a category's entry cards, pre-entries included. */

@@ -61,6 +61,13 @@ test("refuses a drop-down that stays stale, though it holds a namesake", async (
   );
 });
 
+test("refuses the drop-down of a category that shares some players", async () => {
+  const options = [ANA, { id: 4, name: "CIDA MELO" }, { id: 5, name: "DORA LUZ" }];
+  await expect(createReader([options]).readDraw()).rejects.toThrow(
+    "2 names that are not in the category",
+  );
+});
+
 test("takes the full name from the entries when the drop-down omits a player", async () => {
   expect((await createReader([[ANA]]).readDraw()).entrants).toEqual([ANA, { name: BIA.name }]);
 });

@@ -1,5 +1,5 @@
 import { getCardNames, isSinglesDraw } from "../matches/card-sides";
-import { hasSameShortNames, hasNumbersForMostNames, mergeEntrants } from "../matches/entrants";
+import { findOptionsError, hasSameShortNames, mergeEntrants } from "../matches/entrants";
 import type { Draw } from "../matches/match-records";
 import { parseEventPage, type EventCategory, type EventPage } from "../parsers/event-page";
 import {
@@ -71,11 +71,10 @@ export class EventReader {
 
     // The drop-down may be left over from another category. The entry cards name theirs.
     const entryNames = parseEntryNames(await this.fetchCardView(ENTRIES_CONTROL, code), code);
-    const entrants = mergeEntrants(await this.fetchAthleteOptions(code), entryNames);
-    if (!hasNumbersForMostNames(entrants, cardNames)) {
-      throw new UnexpectedReplyError("athlete drop-down lacks most names on the result cards");
-    }
-    return { cards, entrants };
+    const refreshedOptions = await this.fetchAthleteOptions(code);
+    const error = findOptionsError(refreshedOptions, entryNames, cardNames);
+    if (error) throw new UnexpectedReplyError(`athlete drop-down ${error}`);
+    return { cards, entrants: mergeEntrants(refreshedOptions, entryNames) };
   }
 
   private async fetchAthleteOptions(code: number): Promise<AthleteOption[]> {
