@@ -22,6 +22,9 @@ export function SelectChip<Value extends OptionValue | undefined>({
   const selected =
     value === undefined ? undefined : options.find((option) => option.value === value);
 
+  // A choice that always has a value narrows nothing, so it is not highlighted.
+  const isFilter = options.some((option) => option.value === undefined);
+
   function handleChange(nextValue: Value): void {
     setIsOpen(false);
     onChange(nextValue);
@@ -32,7 +35,7 @@ export function SelectChip<Value extends OptionValue | undefined>({
       <Chip
         label={selected?.label ?? label}
         aria-label={selected ? `${label}: ${selected.label}` : label}
-        isSelected={selected !== undefined}
+        isSelected={isFilter && selected !== undefined}
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />

@@ -27,7 +27,9 @@ function SideLink({ side }: { side: ScoreboardSide }): ReactNode {
             <Text variant="heading" numeric color="$onTable">
               {row.rating}
             </Text>
-            {row.active && <ChangeIndicator change={row.weeklyChange} color="$onTableMuted" />}
+            {row.active && Boolean(row.weeklyChange) && (
+              <ChangeIndicator change={row.weeklyChange} color="$onTableMuted" />
+            )}
           </XStack>
         )}
       </Touchable>

@@ -6,6 +6,8 @@ import {
   selectMatches,
   summarizeCompetitions,
   type AthleteHistory,
+  type AthleteMatch,
+  type CompetitionSummary,
   type MatchSelection,
 } from "@set-a-set/domain";
 import { Button, EmptyState, Text, View, XStack } from "@set-a-set/ui";
@@ -14,12 +16,11 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SeasonFilter } from "@/components/filters";
-import { ScreenList } from "@/components/screen-list";
 import { SearchBox } from "@/components/search-box";
+import { SectionList, type ListSection } from "@/components/section-list";
 import { AthleteLink } from "@/features/profile/athlete-link";
 import { joinDetails } from "@/lib/language/formatters";
 import { CompetitionHeader } from "./competition-header";
-import { createMatchListItems, type MatchListItem } from "./match-list-items";
 import { MatchRow } from "./match-row";
 import { SelectionSummary } from "./selection-summary";
 import { useRecordLabel } from "./use-record-label";
@@ -32,12 +33,30 @@ const NO_SELECTION: Record<keyof MatchSelection, undefined> = {
   week: undefined,
 };
 
-function renderItem(item: MatchListItem): ReactNode {
-  return item.type === "competition" ? (
-    <CompetitionHeader summary={item.summary} showsResults={item.isComplete} />
-  ) : (
-    <MatchRow entry={item.entry} showsEventCategory={item.showsEventCategory} />
-  );
+interface MatchListRow {
+  id: string;
+  entry: AthleteMatch;
+  showsEventCategory: boolean;
+}
+
+function createSections(
+  summaries: readonly CompetitionSummary[],
+  visibleMatches: ReadonlySet<AthleteMatch>,
+): ListSection<MatchListRow>[] {
+  return summaries.map((summary) => {
+    const entries = summary.matches.filter((entry) => visibleMatches.has(entry));
+    const isComplete = entries.length === summary.matches.length;
+    const showsEventCategory = summary.participations.length > 1;
+    return {
+      key: summary.competition.id,
+      header: <CompetitionHeader summary={summary} showsResults={isComplete} />,
+      rows: entries.map((entry) => ({ id: entry.match.id, entry, showsEventCategory })),
+    };
+  });
+}
+
+function renderRow({ entry, showsEventCategory }: MatchListRow): ReactNode {
+  return <MatchRow entry={entry} showsEventCategory={showsEventCategory} />;
 }
 
 interface MatchListProps {
@@ -62,7 +81,7 @@ export function MatchList({ history, selection }: MatchListProps): ReactNode {
       ({ match }) => namedMatches.has(match),
     );
   }, [history, allMatches, competition, season, statistic, medal, opponent, week]);
-  const items = useMemo(() => createMatchListItems(summaries, matches), [summaries, matches]);
+  const sections = useMemo(() => createSections(summaries, new Set(matches)), [summaries, matches]);
 
   function clearFilters(): void {
     setCompetitionText("");
@@ -85,13 +104,11 @@ export function MatchList({ history, selection }: MatchListProps): ReactNode {
   }
 
   return (
-    <ScreenList
+    <SectionList
       // Leaving a figure's matches starts at the top of the whole history.
       key={String(isFigureSelected)}
-      data={items}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
+      sections={sections}
+      renderRow={renderRow}
       header={
         <>
           <AthleteLink athlete={history.athlete} />

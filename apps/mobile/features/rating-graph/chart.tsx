@@ -1,7 +1,6 @@
 import { getSeason, type RatingBand } from "@set-a-set/domain";
 import { FONT_FAMILY, useColors } from "@set-a-set/ui";
 import { memo, type ReactNode } from "react";
-import { VictoryAxis, VictoryLine } from "victory-native";
 import { useFormatters } from "@/lib/language/use-formatters";
 import {
   GRAPH_HEIGHT,
@@ -14,6 +13,7 @@ import {
   type Series,
 } from "./graph-layout";
 import { getSeriesStyle, LINE_WIDTH } from "./series-style";
+import { VictoryAxis, VictoryLine } from "./victory";
 
 export interface ChartProps {
   seriesList: readonly Series[];

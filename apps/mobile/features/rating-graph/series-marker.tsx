@@ -1,7 +1,7 @@
 import { useColors } from "@set-a-set/ui";
 import type { ReactNode } from "react";
-import { Point } from "victory-native";
 import type { SeriesStyle } from "./series-style";
+import { Point } from "./victory";
 
 interface SeriesMarkerProps extends Pick<SeriesStyle, "color" | "symbol"> {
   x: number;

@@ -1,0 +1,1 @@
+export { Point, VictoryAxis, VictoryLine } from "victory-native";
