@@ -5,6 +5,9 @@ const abortController = new AbortController();
 process.on("SIGINT", () => abortController.abort());
 process.on("SIGTERM", () => abortController.abort());
 
+// A closed pipe or terminal must not end an import that has run for days.
+for (const stream of [process.stdout, process.stderr]) stream.on("error", () => undefined);
+
 process.exitCode = await runProgram(process.argv.slice(2), {
   env: process.env,
   fetch,

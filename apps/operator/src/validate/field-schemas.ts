@@ -6,7 +6,11 @@ const MAX_TEXT_LENGTH = 300;
 /** Control characters, zero-width marks and lone surrogates. */
 const INVISIBLE_CHARACTERS = /[^\P{C}\s]/gu;
 
+/** Printable Latin-1 words with single spaces: nearly all text, which needs no cleaning. */
+const CLEAN_TEXT = /^[!-~ªºÀ-ÿ]+(?: [!-~ªºÀ-ÿ]+)*$/;
+
 export function cleanText(text: string): string {
+  if (CLEAN_TEXT.test(text)) return text;
   return collapseWhitespace(text.replace(INVISIBLE_CHARACTERS, "")).normalize("NFC");
 }
 

@@ -58,26 +58,38 @@ const REPLACE_DERIVED_IDS = sql`
   where matches.id = replacement.old_id
 `;
 
-/** A row with no id is the stored match with the same content, else a new match. */
+/**
+ * A row with no id is the known match with the same content, else a new match. Where several events
+ * share a name and season, the row has the derived competition id and fits any of them.
+ */
 const FILL_MISSING_IDS = sql`
   with unidentified as materialized (
-    select row_order, competition_id, ${describeMatch("staged")} as content
+    select row_order, competition_id, date, event_category, ${describeMatch("staged")} as content
     from staged_matches as staged where id is null
-  ), known as materialized (
-    select competition_id, content, min(id) as id
-    from (
-      select id, competition_id, ${describeMatch("stored")} as content from matches as stored
-      where competition_id in (select competition_id from unidentified)
-      union all
-      select id, competition_id, ${describeMatch("staged")} from staged_matches as staged
-      where id is not null and competition_id in (select competition_id from unidentified)
-    ) as identified
-    group by competition_id, content
+  ), identified as materialized (
+    select stored.id, competition_id, competitions.name, event_category,
+      ${describeMatch("stored")} as known_content
+    from matches as stored join competitions on competitions.id = competition_id
+    where date in (select date from unidentified)
+    union all
+    select id, competition_id, competition_name, event_category, ${describeMatch("staged")}
+    from staged_matches as staged
+    where id is not null and date in (select date from unidentified)
+  ), resolved as (
+    select distinct on (row_order) row_order, content, known.id, known.competition_id
+    from unidentified left join identified as known
+      on known_content = content and (
+        unidentified.competition_id = known.competition_id
+        or unidentified.competition_id = ${deriveCompetitionId(sql`known.name`, sql`date`)}
+      )
+    order by row_order, known.event_category is distinct from unidentified.event_category, known.id
   )
   update staged_matches as staged
-  set id = coalesce(known.id, ${DERIVED_ID_PREFIX} || left(md5(staged.competition_id || content), 20))
-  from unidentified left join known using (competition_id, content)
-  where unidentified.row_order = staged.row_order
+  set competition_id = coalesce(resolved.competition_id, staged.competition_id),
+    id = coalesce(
+      resolved.id, ${DERIVED_ID_PREFIX} || left(md5(staged.competition_id || content), 20)
+    )
+  from resolved where resolved.row_order = staged.row_order
 `;
 
 /** Returns the number of stored matches that took the id of a staged one. */

@@ -133,6 +133,15 @@ describe("identity", () => {
     expect(await selectValues("select id from matches")).toEqual(["100"]);
   });
 
+  test("a row with no ids finds its match among events of one name", async () => {
+    await importFromSite([
+      ...athletes,
+      createMatch(),
+      createMatch({ id: "101", eventId: "8", date: "2025-02-08" }),
+    ]);
+    expect(await importFromFile([createMatch(withoutIds)])).toMatchObject({ rowsChanged: 0 });
+  });
+
   test("the federation's match replaces the same one from a backfill", async () => {
     await importFromFile([...athletes, createMatch(withoutIds)]);
     await importFromSite([...athletes, createMatch()]);

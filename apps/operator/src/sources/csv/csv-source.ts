@@ -22,13 +22,13 @@ function createFileError(path: string, error: unknown): ImportError {
 }
 
 async function inspectFile(path: string, allPaths: readonly string[]): Promise<CsvFile> {
-  const hasNamesake = allPaths.some(
+  const hasDuplicateName = allPaths.some(
     (other) => other !== path && basename(other) === basename(path),
   );
   try {
     const stats = await stat(path);
     if (!stats.isFile()) throw new Error("it is not a regular file: name each CSV file.");
-    const label = hasNamesake ? path : basename(path);
+    const label = hasDuplicateName ? path : basename(path);
     return { path, label, byteCount: stats.size, header: await findHeader(path) };
   } catch (error) {
     throw createFileError(path, error);
