@@ -110,6 +110,18 @@ test("a follow is added to an open comparison", async ({ page }) => {
   await expect(getFigureCells(page, "Rating")).toHaveText(["1497", "1367", "250"]);
 });
 
+test("Back from a comparison skips the picker that opened it", async ({ page, backend }) => {
+  const { athletes } = await backend.getJson("/ranking?gender=M&limit=8");
+  await openWithRecords(page, "/", { follows: athletes });
+  await page.getByRole("link", { name: "Compare" }).tap();
+  for (const index of [0, 1]) await page.getByRole("checkbox").nth(index).tap();
+  await page.getByRole("button", { name: "Compare 2 athletes" }).tap();
+  await expect(page.getByRole("table", { name: "Figures" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Back" }).tap();
+  await expect(page).toHaveURL("/");
+});
+
 test("a seventh athlete is refused with a toast", async ({ page, backend }) => {
   const { athletes } = await backend.getJson("/ranking?gender=M&limit=6");
   const ids = athletes.map(({ id }: { id: string }) => id).join(",");

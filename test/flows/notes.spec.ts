@@ -23,6 +23,13 @@ test("acceptance 12: a note survives a restart, and clearing it removes it", asy
   await expect(page.getByText("No notes yet")).toBeVisible();
 });
 
+test("an empty list of notes leads to Search", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("link", { name: "Notes" }).click();
+  await page.getByRole("link", { name: "Find an athlete" }).click();
+  await expect(page.getByRole("heading", { name: "Search" })).toBeVisible();
+});
+
 test("a note of only whitespace is deleted", async ({ page }) => {
   await openWithRecords(page, PROFILE_PATH, { notes: [{ ...opponent, text: "Canhota" }] });
   await getNoteField(page).fill(" \n ");

@@ -39,7 +39,7 @@ export function TableRow({ header, children }: TableRowProps): ReactNode {
         alignItems="center"
         gap="$2"
         paddingHorizontal={10}
-        paddingBottom="$0.5"
+        paddingBottom="$1"
       >
         {header}
       </XStack>

@@ -1,6 +1,6 @@
 import type { AthleteRow } from "@set-a-set/domain";
 import { ListRow, RowsCard, Text, View, YStack } from "@set-a-set/ui";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MissingAthleteRow } from "@/components/missing-athlete-row";
 import { NoteMark } from "@/components/note-mark";
@@ -10,7 +10,7 @@ import { joinDetails } from "@/lib/language/formatters";
 import { FollowButton } from "./follow-button";
 import type { FollowedAthlete } from "./use-followed-athletes";
 
-function RatingCard({ athlete }: { athlete: AthleteRow }): ReactNode {
+const RatingCard = memo(function RatingCard({ athlete }: { athlete: AthleteRow }): ReactNode {
   const { t } = useTranslation();
   const category = t("category.name", { category: athlete.category });
   return (
@@ -32,7 +32,7 @@ function RatingCard({ athlete }: { athlete: AthleteRow }): ReactNode {
       </ListRow>
     </RouteLink>
   );
-}
+});
 
 export function FollowCard({ follow }: { follow: FollowedAthlete }): ReactNode {
   return (

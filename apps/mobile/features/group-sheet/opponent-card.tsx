@@ -18,7 +18,7 @@ import { MeetingRows } from "./meeting-rows";
 
 function Affiliation({ athlete: { state, club } }: { athlete: AthleteRow }): ReactNode {
   const text = (
-    <Text variant="caption" color={club ? "$accent" : "$muted"} numberOfLines={2} textAlign="right">
+    <Text variant="caption" color={club ? "$accent" : "$muted"} textAlign="right">
       {joinDetails(state, club?.name)}
     </Text>
   );

@@ -1,18 +1,19 @@
 import { isPending, useAthleteHistories } from "@set-a-set/api-client";
 import { summarizeWeek, type WeekDigest } from "@set-a-set/domain";
-import { RowsCard, Section, SkeletonBlock, Text } from "@set-a-set/ui";
+import { CardsSkeleton, RowsCard, Section, Text } from "@set-a-set/ui";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import ChevronsUp from "lucide-react-native/icons/chevrons-up";
 import Mountain from "lucide-react-native/icons/mountain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Deferred } from "@/components/deferred";
 import { formatRecord, formatSigned } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import { useFollows } from "@/lib/records";
 import { DigestLine } from "./digest-line";
 
-const SKELETON_HEIGHT = 168;
+const SKELETON = <CardsSkeleton heights={[220]} />;
 
 function DigestCard({ digest }: { digest: WeekDigest }): ReactNode {
   const { t } = useTranslation("home", { keyPrefix: "digest" });
@@ -76,11 +77,7 @@ export function WeekDigestSection(): ReactNode {
   // Saved histories are restored one by one, and the cards below must not move with each.
   const isRestoring = resources.some(({ status }) => status === "restoring");
   if (isRestoring || resources.every(isPending)) {
-    return (
-      <Section title={t("title")}>
-        <SkeletonBlock height={SKELETON_HEIGHT} borderRadius="$3" />
-      </Section>
-    );
+    return <Section title={t("title")}>{SKELETON}</Section>;
   }
 
   const digest = summarizeWeek(histories);
@@ -88,7 +85,9 @@ export function WeekDigestSection(): ReactNode {
   const isPartial = resources.some(({ status }) => status === "offline" || status === "failed");
   return (
     <Section title={t("title")}>
-      <DigestCard digest={digest} />
+      <Deferred fallback={SKELETON}>
+        <DigestCard digest={digest} />
+      </Deferred>
       {isPartial && (
         <Text variant="caption" muted>
           {t("partial", { saved: histories.length, total: resources.length })}

@@ -13,11 +13,11 @@ interface EstimateFigureProps {
 
 function EstimateFigure({ label, value, color }: EstimateFigureProps): ReactNode {
   return (
-    <LabelledGroup label={`${label}: ${value}`} flexGrow={1} minWidth={80}>
+    <LabelledGroup label={`${label}: ${value}`} flexGrow={1} flexBasis={80}>
       <Text variant="caption" muted>
         {label}
       </Text>
-      <Text variant="figure" numeric color={color}>
+      <Text variant="figure" numeric maxFontSizeMultiplier={1.4} color={color}>
         {value}
       </Text>
     </LabelledGroup>
