@@ -6,8 +6,8 @@ import { FederationSite } from "../../dev/federation/site/federation-site";
 import { createFederationFixture, getRunInstant } from "./support/federation-fixture";
 import { listPlayedEventIds } from "./support/world-truth";
 
-function createSite(size = 60) {
-  return new FederationSite({ size, firstSeason: 2026, date: "2026-01-12" });
+function createSite(size = 60, date = "2026-01-12") {
+  return new FederationSite({ size, firstSeason: 2026, date });
 }
 
 async function runCommand(site: FederationSite, commandLine: string, env = {}) {
@@ -57,7 +57,7 @@ describe("import federation", () => {
 
 describe("probe", () => {
   test("says what it understood of each kind of page, with no database", async () => {
-    const { exitCode, stdout } = await runProbe(createSite(1000));
+    const { exitCode, stdout } = await runCommand(createSite(1000, "2026-04-06"), "probe");
     expect(exitCode).toBe(0);
     expect(stdout.trim().split("\n")).toEqual([
       expect.stringMatching(/^ok +Rating list: .* 50 on page 1, \d+ on page 2/),

@@ -26,6 +26,20 @@ test("the next run requests only what was not staged", async () => {
   await expectDatabaseToEqualWorld(fixture);
 });
 
+test("events found by an interrupted search outlive a run with eventIds", async () => {
+  const fixture = await createInterruptedFixture();
+  await fixture.importFederation({ eventIds: [] });
+  await fixture.importFederation();
+  await expectDatabaseToEqualWorld(fixture);
+});
+
+test("a resumed search keeps its fromEventId", async () => {
+  const { importFederation, getRequestedIds } = await createFederationFixture();
+  await importFederation({ fromEventId: 5, interruptAt: ({ kind }) => kind === "event-results" });
+  await importFederation();
+  expect(Math.min(...getRequestedIds("event"))).toBeGreaterThanOrEqual(5);
+});
+
 test("a run resumed a week later publishes that week's truth", async () => {
   const fixture = await createFederationFixture({ date: "2026-01-19" });
   const lastEventId = fixture.site.world.events.at(-1)!.id;

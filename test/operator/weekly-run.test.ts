@@ -1,9 +1,14 @@
-import { hideAthlete } from "@set-a-set/operator";
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { formatPersonName } from "@set-a-set/domain";
+import { exportCsv, hideAthlete } from "@set-a-set/operator";
 import { expect, test } from "vitest";
+import { createTemporaryDirectory } from "../../apps/operator/src/test/temporary-files";
 import { createFederationFixture } from "./support/federation-fixture";
 import {
   dumpTables,
   expectDatabaseToEqualWorld,
+  findLinkedAthlete,
   listPlayedEventIds,
   listPlayedMatches,
 } from "./support/world-truth";
@@ -96,13 +101,20 @@ test("matches are linked to an athlete who reaches the lists after playing them"
   await expectDatabaseToEqualWorld(fixture);
 });
 
-test("a hidden athlete stays hidden", async () => {
-  const { site, database, selectRows, importFederation, advanceDays } =
-    await createFederationFixture();
-  const { id } = site.world.athletes[0]!;
+test("a hidden athlete stays hidden when their event is read again", async () => {
+  const { site, database, importFederation } = await createFederationFixture();
+  const { id, name } = findLinkedAthlete(site.world, listPlayedMatches(site.world)[0]!.a)!;
+  const directory = await createTemporaryDirectory();
+  const exportText = async () => {
+    await exportCsv(database, directory);
+    const files = ["athletes.csv", "matches.csv"].map((file) =>
+      readFile(join(directory, file), "utf8"),
+    );
+    return (await Promise.all(files)).join("");
+  };
   await importFederation();
+  expect(await exportText()).toContain(formatPersonName(name));
   await hideAthlete(database, id);
-  advanceDays(7);
   await importFederation();
-  expect(await selectRows("select athlete_id from hidden_athletes")).toEqual([{ athlete_id: id }]);
+  expect(await exportText()).not.toContain(formatPersonName(name));
 });

@@ -1,9 +1,9 @@
 import type { CalendarDay } from "@set-a-set/domain";
 import { getSinglesCategories } from "./crawl/event-results";
-import { createDrawRecords } from "./matches/match-records";
+import { createDrawRecords, type Draw } from "./matches/match-records";
 import type { ListRow } from "./parsers/list-page";
 import { SiteError } from "./site-error";
-import { openEvent, type EventReader } from "./site/event-reader";
+import { openEvent } from "./site/event-reader";
 import {
   RANKING_ENDPOINT,
   RANKING_LISTS,
@@ -25,8 +25,8 @@ export interface ProbeResult {
 
 // Men's Rating L and Absoluto E: lists of several pages, far smaller than the largest.
 const SAMPLE_LIST_CODES = new Set([53, 111]);
-// A finished singles event of November 2025.
-const SAMPLE_EVENT_ID = 5246;
+// A finished singles event of November 2025, then the numbers at which a first search starts.
+const SAMPLE_EVENT_IDS = [5246, 1, 2, 3, 4, 5, 6, 7, 8, 9];
 const UNUSED_EVENT_ID = 9_999_999;
 
 async function readSampleList(
@@ -50,10 +50,11 @@ async function readSampleList(
     }
     parts.push(`${secondPage.rows.length} on page 2`);
   }
-  if (firstRow?.points === null)
-    throw new SiteError(`${list.label}, page 1: points is not an integer`);
-  if (firstRow)
-    parts.push(`first ${firstRow.name} (${firstRow.athleteId}) with ${firstRow.points} points`);
+  if (firstRow) {
+    const { name, athleteId, points } = firstRow;
+    if (points === null) throw new SiteError(`${list.label}, page 1: points is not an integer`);
+    parts.push(`first ${name} (${athleteId}) with ${points} points`);
+  }
   return { firstRow, summary: parts.join(", ") };
 }
 
@@ -67,13 +68,7 @@ async function describeProfile(client: SiteClient, row: ListRow | undefined): Pr
   return `${name} (${row.athleteId}), state ${state ?? "unknown"}, ${events.length} event rows, ${matches.length} match rows`;
 }
 
-async function describeCategory(event: EventReader, today: CalendarDay): Promise<string> {
-  const [category] = getSinglesCategories(event.page);
-  if (!category)
-    throw new SiteError(
-      `event ${event.eventId} has no singles entries; choose another with --event`,
-    );
-  const draw = await event.readDraw(category);
+function describeDraw(draw: Draw, today: CalendarDay): string {
   const { records, pendingCount } = createDrawRecords(draw, today);
   const rejection = records.find((record) => record.kind === "rejection");
   if (rejection) throw new SiteError(`${rejection.location}: ${rejection.cause}`);
@@ -81,19 +76,25 @@ async function describeCategory(event: EventReader, today: CalendarDay): Promise
   const walkoverCount = matches.filter((match) => match.walkover).length;
   const sides = matches.flatMap((match) => [match.athleteA, match.athleteB]);
   const nameOnlyCount = sides.filter((side) => side.id === undefined).length;
-  return `${category.name}: ${draw.entrants.length} athletes, ${matches.length} matches, ${walkoverCount} walkovers, ${pendingCount} not played, ${nameOnlyCount} sides without a number`;
+  return `${draw.categoryName}: ${draw.entrants.length} athletes, ${matches.length} matches, ${walkoverCount} walkovers, ${pendingCount} not played, ${nameOnlyCount} sides without a number`;
 }
 
 async function describeEvent(
   client: SiteClient,
-  eventId: number,
+  eventIds: number[],
   today: CalendarDay,
 ): Promise<string> {
-  const event = await openEvent(client, eventId);
-  if (!event)
-    throw new SiteError(`no event has the number ${eventId}; choose another with --event`);
-  const { name, categories } = event.page;
-  return `${eventId} ${name}, ${categories.length} categories; ${await describeCategory(event, today)}`;
+  for (const eventId of eventIds) {
+    const event = await openEvent(client, eventId);
+    const category = event && getSinglesCategories(event.page)[0];
+    if (!event || !category) continue;
+    const { name, categories } = event.page;
+    const draw = await event.readDraw(category);
+    return `${eventId} ${name}, ${categories.length} categories; ${describeDraw(draw, today)}`;
+  }
+  throw new SiteError(
+    `no event with singles entries has the number ${eventIds.join(", ")}; choose one with --event`,
+  );
 }
 
 async function describeUnusedEvent(client: SiteClient): Promise<string> {
@@ -115,7 +116,7 @@ async function runCheck(check: string, describe: () => Promise<string>): Promise
 export async function* probeSite(
   client: SiteClient,
   today: CalendarDay,
-  eventId = SAMPLE_EVENT_ID,
+  eventId?: number,
 ): AsyncGenerator<ProbeResult> {
   let listedRow: ListRow | undefined;
   yield runCheck("Rating list", async () => {
@@ -128,6 +129,7 @@ export async function* probeSite(
     return summary;
   });
   yield runCheck("Profile", () => describeProfile(client, listedRow));
-  yield runCheck("Event", () => describeEvent(client, eventId, today));
+  const eventIds = eventId === undefined ? SAMPLE_EVENT_IDS : [eventId];
+  yield runCheck("Event", () => describeEvent(client, eventIds, today));
   yield runCheck("Unused event number", () => describeUnusedEvent(client));
 }

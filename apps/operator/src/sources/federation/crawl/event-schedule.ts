@@ -17,6 +17,7 @@ function getIntervalDays(state: EventState, lastEventId: number): number {
   // A page shows no date before the draw, so the distance from the newest number stands for age.
   const idDistance = lastEventId - state.eventId;
   switch (state.status) {
+    case "unread":
     case "skipped":
       return EVERY_RUN;
     case "unused":
@@ -34,7 +35,6 @@ function getIntervalDays(state: EventState, lastEventId: number): number {
       const settlingDays = state.status === "finished" ? SETTLING_PERIOD_DAYS : DAYS_PER_YEAR / 2;
       return unchangedDays < settlingDays ? EVERY_THREE_WEEKS : NEVER;
     }
-    case "unread": // Read by the search that passes its number.
     case "ignored":
       return NEVER;
   }

@@ -77,17 +77,24 @@ async function scanEventIds(
   return result;
 }
 
+/** Returns the lowest number of interest: the latest `fromEventId` that any run was given, else 1. */
+export function getFirstEventId(
+  { resumed, published }: CrawlContext,
+  fromEventId?: number,
+): number {
+  return fromEventId ?? (resumed.search ?? published.search)?.firstEventId ?? 1;
+}
+
 /** Counts event numbers up, one request each, and returns those of the events not yet read. */
 export async function searchEvents(context: CrawlContext, fromEventId?: number): Promise<number[]> {
   const { today } = context;
   const previous = context.published.search;
   const previousLastId = previous?.lastEventId ?? null;
-  const firstEventId = fromEventId ?? previous?.firstEventId ?? 1;
-  const startId = fromEventId ?? (previousLastId === null ? firstEventId : previousLastId + 1);
-  const gapLength =
-    firstEventId === previous?.firstEventId
-      ? getGapLength(previous, today)
-      : FIRST_SEARCH_GAP_LENGTH;
+  const firstEventId = getFirstEventId(context, fromEventId);
+  const isContinuation = firstEventId === previous?.firstEventId;
+  const startId =
+    fromEventId ?? (isContinuation && previousLastId !== null ? previousLastId + 1 : firstEventId);
+  const gapLength = isContinuation ? getGapLength(previous, today) : FIRST_SEARCH_GAP_LENGTH;
 
   const { unreadIds, lastFoundId } = await scanEventIds(context, startId, gapLength);
 

@@ -5,7 +5,7 @@ import type { CrawlContext } from "./crawl-context";
 import type { EventState } from "./crawl-state";
 import { readEventResults, type EventResults } from "./event-results";
 import { canSampleCategories, isEventDue } from "./event-schedule";
-import { searchEvents } from "./event-search";
+import { getFirstEventId, searchEvents } from "./event-search";
 import {
   createEventUnit,
   getPreviousState,
@@ -37,8 +37,9 @@ function createEventState(
   if (previous?.status === status && previous.resultsHash === resultsHash) {
     return { ...state, changedOn: previous.changedOn };
   }
-  if (previous?.resultsHash || previous?.status === "announced")
+  if (previous?.resultsHash || previous?.status === "announced") {
     return { ...state, changedOn: today };
+  }
   // With nothing to compare, the last match dates the results, so an old event settles at once.
   const matchDates = records.flatMap((record) => (record.kind === "match" ? [record.date] : []));
   const lastMatchDate = matchDates.sort().at(-1) ?? today;
@@ -63,11 +64,8 @@ async function readAndStageEvent(
   const event = await openEvent(client, eventId);
   const previous = getPreviousState(context, eventId);
   if (event) {
-    const results = await readEventResults(
-      event,
-      today,
-      !isRequested && canSampleCategories(previous, today),
-    );
+    const canSample = !isRequested && canSampleCategories(previous, today);
+    const results = await readEventResults(event, today, canSample);
     await stageEvent(context, createEventState(eventId, previous, results, today), results.records);
     return results.records.length > 0 ? "read" : "empty";
   }
@@ -87,10 +85,11 @@ export async function stageEvents(
   { eventIds: requestedIds, fromEventId }: EventSelection,
 ): Promise<void> {
   const newIds = requestedIds ?? (await searchEvents(context, fromEventId));
-  // Checking unused numbers again is part of the search, which `requestedIds` replaces.
-  const dueStates = getDueStates(context).filter(
-    ({ status }) => !requestedIds || status !== "unused",
-  );
+  const firstEventId = getFirstEventId(context, fromEventId);
+  const dueStates = getDueStates(context).filter(({ eventId, status }) => {
+    const belongsToSearch = status === "unused" || status === "unread";
+    return !belongsToSearch || (!requestedIds && eventId >= firstEventId);
+  });
   const eventIds = [...new Set([...dueStates.map((state) => state.eventId), ...newIds])];
 
   const resumedResults = [...context.resumed.events.values()].filter((state) => state.resultsHash);

@@ -42,8 +42,8 @@ test.each([
 });
 
 test("refuses an oversized literal", () => {
-  const body = `0|/*DX*/({'result':'${"x".repeat(8_000_000)}'})`;
-  expect(() => parseCallbackReply(body, schema)).toThrow("exceeds 8000000 characters");
+  const body = `0|/*DX*/({'result':'${"x".repeat(7_000_000)}'})`;
+  expect(() => parseCallbackReply(body, schema)).toThrow("exceeds 7000000 characters");
 });
 
 test("refuses to choose between two values of one property", () => {

@@ -4,8 +4,8 @@ import { UnexpectedReplyError } from "../site-error";
 
 // The prefix is a length followed by that many characters of event validation data.
 const CALLBACK_ENVELOPE = /^\d+\|[^(]*\/\*DX\*\/\((.*)\)\s*$/s;
-// json5 needs about 35 bytes of heap per character. The limit fits about 850 result cards.
-const MAX_LITERAL_LENGTH = 8_000_000;
+// json5 needs about 35 bytes of heap per character. The limit fits about 740 result cards.
+const MAX_LITERAL_LENGTH = 7_000_000;
 
 const callbackErrorSchema = z.object({ error: z.object({ message: z.string() }) });
 
