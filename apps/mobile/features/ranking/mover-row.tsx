@@ -1,4 +1,3 @@
-import type { AthleteRow } from "@set-a-set/domain";
 import { Text } from "@set-a-set/ui";
 import type { ComponentProps, ReactNode } from "react";
 import { AthleteListRow } from "@/components/athlete-list-row";
