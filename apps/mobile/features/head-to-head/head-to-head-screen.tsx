@@ -3,6 +3,7 @@ import { YStack } from "@set-a-set/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { ScreenScroll } from "@/components/screen-scroll";
@@ -42,7 +43,11 @@ export function HeadToHeadScreen(): ReactNode {
               <Meetings key={opponentId} athleteId={athleteId} opponentId={opponentId} />
             ) : (
               <ResourceView resource={history}>
-                {(data) => <PastOpponents history={data} />}
+                {(data) => (
+                  <Deferred>
+                    <PastOpponents history={data} />
+                  </Deferred>
+                )}
               </ResourceView>
             )}
           </YStack>

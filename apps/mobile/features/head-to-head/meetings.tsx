@@ -1,8 +1,10 @@
 import { isPending } from "@set-a-set/api-client";
 import { findMeetings } from "@set-a-set/domain";
-import { Card, CardsSkeleton, Section, Text } from "@set-a-set/ui";
+import { Card, CardsSkeleton, RowsCard, Section, Text } from "@set-a-set/ui";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Deferred } from "@/components/deferred";
+import { PagedRows } from "@/components/paged-rows";
 import { ResourceView } from "@/components/resource-view";
 import { MatchRow } from "@/features/matches/match-row";
 import { MatchupFigures } from "@/features/matchup/matchup-figures";
@@ -10,7 +12,6 @@ import { NoteEditor } from "@/features/notes/note-editor";
 import { useAthleteProfile } from "@/features/profile/use-athlete-profile";
 import { RatingGraph } from "@/features/rating-graph/rating-graph";
 import { useMe } from "@/lib/records";
-import { PagedRows } from "./paged-rows";
 import { RecentForm } from "./recent-form";
 import { Scoreboard, type ScoreboardSide } from "./scoreboard";
 
@@ -67,12 +68,14 @@ export function Meetings({ athleteId, opponentId }: MeetingsProps): ReactNode {
       <Scoreboard athlete={athlete} opponent={opponent} record={meetings} />
       {lastMeeting ? (
         <Section title={t("matches:matchCount", { count: meetings.matches.length })}>
-          <PagedRows
-            items={meetings.matches}
-            renderRow={(entry) => (
-              <MatchRow key={entry.match.id} entry={entry} subject="competition" />
-            )}
-          />
+          <RowsCard>
+            <PagedRows
+              items={meetings.matches}
+              renderRow={(entry) => (
+                <MatchRow key={entry.match.id} entry={entry} subject="competition" />
+              )}
+            />
+          </RowsCard>
         </Section>
       ) : (
         <Card>
@@ -81,19 +84,21 @@ export function Meetings({ athleteId, opponentId }: MeetingsProps): ReactNode {
           </Text>
         </Card>
       )}
-      {first.athlete && second.athlete && (
-        <>
-          <MatchupFigures athlete={first.athlete} opponent={second.athlete} />
-          <RecentForm athletes={[first.athlete, second.athlete]} />
-        </>
-      )}
-      {histories.length === 2 && <RatingGraph histories={histories} />}
-      {histories.length < 2 && !isHistoryPending && (
-        <Text variant="small" muted>
-          {t("graphUnavailable")}
-        </Text>
-      )}
-      <NoteEditor athlete={isOpponentMe ? athlete : opponent} />
+      <Deferred>
+        {first.athlete && second.athlete && (
+          <>
+            <MatchupFigures athlete={first.athlete} opponent={second.athlete} />
+            <RecentForm athletes={[first.athlete, second.athlete]} />
+          </>
+        )}
+        {histories.length === 2 && <RatingGraph histories={histories} />}
+        {histories.length < 2 && !isHistoryPending && (
+          <Text variant="small" muted>
+            {t("graphUnavailable")}
+          </Text>
+        )}
+        <NoteEditor athlete={isOpponentMe ? athlete : opponent} />
+      </Deferred>
     </>
   );
 }

@@ -4,16 +4,16 @@ import {
   type AthleteHistory,
   type OpponentRecord,
 } from "@set-a-set/domain";
-import { Avatar, EmptyState, ListRow, Section, Text, YStack } from "@set-a-set/ui";
+import { Avatar, EmptyState, ListRow, RowsCard, Section, Text, YStack } from "@set-a-set/ui";
 import Swords from "lucide-react-native/icons/swords";
 import { memo, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { NoteMark } from "@/components/note-mark";
+import { PagedRows } from "@/components/paged-rows";
 import { RouteLink } from "@/components/route-link";
 import { getHeadToHeadHref } from "@/features/matchup/head-to-head-href";
 import { RecordBadge } from "@/features/matchup/record-badge";
 import { useFormatters } from "@/lib/language/use-formatters";
-import { PagedRows } from "./paged-rows";
 
 interface OpponentRowProps {
   athleteId: string;
@@ -61,12 +61,14 @@ export function PastOpponents({ history }: { history: AthleteHistory }): ReactNo
   }
   return (
     <Section title={t("pastOpponents")}>
-      <PagedRows
-        items={opponents}
-        renderRow={(opponent) => (
-          <OpponentRow key={opponent.opponentId} athleteId={athlete.id} opponent={opponent} />
-        )}
-      />
+      <RowsCard>
+        <PagedRows
+          items={opponents}
+          renderRow={(opponent) => (
+            <OpponentRow key={opponent.opponentId} athleteId={athlete.id} opponent={opponent} />
+          )}
+        />
+      </RowsCard>
     </Section>
   );
 }

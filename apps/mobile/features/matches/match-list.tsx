@@ -77,9 +77,13 @@ export function MatchList({ history, selection }: MatchListProps): ReactNode {
   const summaries = useMemo(() => summarizeCompetitions(allMatches), [allMatches]);
   const matches = useMemo(() => {
     const namedMatches = new Set(filterMatches(history.matches, { competition }));
-    return selectMatches(allMatches, { season, statistic, medal, opponent, week }).filter(
-      ({ match }) => namedMatches.has(match),
-    );
+    return selectMatches(allMatches, history.snapshots, {
+      season,
+      statistic,
+      medal,
+      opponent,
+      week,
+    }).filter(({ match }) => namedMatches.has(match));
   }, [history, allMatches, competition, season, statistic, medal, opponent, week]);
   const sections = useMemo(() => createSections(summaries, new Set(matches)), [summaries, matches]);
 

@@ -1,5 +1,5 @@
 import { findScoreError, isCountedMatch, type AthleteMatch } from "@set-a-set/domain";
-import { Badge, ListRow, StaticRow, Text, YStack, type BadgeTone } from "@set-a-set/ui";
+import { Badge, ListRow, StaticRow, Text, XStack, YStack, type BadgeTone } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
@@ -19,6 +19,19 @@ interface MatchRowProps {
 function getResultTone({ match, result }: AthleteMatch): BadgeTone {
   if (!isCountedMatch(match)) return "neutral";
   return result === "W" ? "win" : "loss";
+}
+
+/** Each set is its own element, because one text would wrap at the dash inside a set. */
+function SetScores({ entry: { sets, match } }: { entry: AthleteMatch }): ReactNode {
+  return (
+    <XStack flexWrap="wrap">
+      {sets.map(({ pointsFor, pointsAgainst }, index) => (
+        <Text key={index} variant="small" numeric muted={match.flagged}>
+          {formatScore(pointsFor, pointsAgainst) + (index < sets.length - 1 ? ", " : "")}
+        </Text>
+      ))}
+    </XStack>
+  );
 }
 
 /** A full-width row for one match, read from the athlete's side. */
@@ -55,11 +68,7 @@ export function MatchRow({
       </Badge>
       <YStack flex={1} gap="$0.5">
         <Text strong>{title}</Text>
-        {entry.sets.length > 0 && (
-          <Text variant="small" numeric muted={match.flagged}>
-            {entry.sets.map((set) => formatScore(set.pointsFor, set.pointsAgainst)).join(", ")}
-          </Text>
-        )}
+        {entry.sets.length > 0 && <SetScores entry={entry} />}
         {match.flagged && (
           <Text variant="caption" strong color="$warning">
             {t(`row.flag.${findScoreError(match) ?? "invalid-set"}`)}

@@ -38,15 +38,16 @@ export function AthleteGraph({ history, seriesList }: AthleteGraphProps): ReactN
     [gender, seriesList],
   );
   const ratedWeeks = useMemo(
-    () => listRatedWeeks(seriesList.flat(), orientMatches(history.matches, id)),
-    [seriesList, history.matches, id],
+    () => listRatedWeeks(history.snapshots, orientMatches(history.matches, id)),
+    [history, id],
   );
   const selection = useWeekSelection(weeks);
   const week = ratedWeeks.find(({ weekStart }) => weekStart === selection.week.weekStart);
-  const peak = findPeakSnapshot(ratedWeeks);
+  const snapshots = seriesList.flat();
+  const peak = findPeakSnapshot(snapshots);
   if (!week || !peak) return null;
 
-  const isFlat = ratedWeeks.every(({ rating }) => rating === peak.rating);
+  const isFlat = snapshots.every(({ rating }) => rating === peak.rating);
   const peakMarker: PlotMarker = { snapshot: peak, color: "accent", symbol: "diamond" };
   const weekMarker: PlotMarker = { snapshot: week, color: "ball", symbol: "circle", size: 6 };
   const weekLabel = t("week", { date: formatDay(week.weekStart) });

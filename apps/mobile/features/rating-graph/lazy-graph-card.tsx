@@ -3,11 +3,12 @@ import { CardsSkeleton } from "@set-a-set/ui";
 import { useIsFetching } from "@tanstack/react-query";
 import { useEffect, type ComponentType, type ReactNode } from "react";
 import { create } from "zustand";
+import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import type { GraphCardProps } from "./graph-card";
 
 const PRELOAD_DELAY_MS = 1000;
-const SKELETON_HEIGHTS = [400];
+const SKELETON = <CardsSkeleton heights={[400]} />;
 
 // `React.lazy` caches a failed download for good, which would leave Retry with nothing to do.
 const useGraphChunk = create<Resource<ComponentType<GraphCardProps>>>(() => ({
@@ -30,8 +31,12 @@ export function LazyGraphCard(props: GraphCardProps): ReactNode {
   const chunk = useGraphChunk();
   useEffect(() => void loadGraphChunk(), []);
   return (
-    <ResourceView resource={chunk} skeleton={<CardsSkeleton heights={SKELETON_HEIGHTS} />}>
-      {(GraphCard) => <GraphCard {...props} />}
+    <ResourceView resource={chunk} skeleton={SKELETON}>
+      {(GraphCard) => (
+        <Deferred fallback={SKELETON}>
+          <GraphCard {...props} />
+        </Deferred>
+      )}
     </ResourceView>
   );
 }

@@ -9,6 +9,7 @@ import { EmptyState } from "@set-a-set/ui";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Deferred } from "@/components/deferred";
 import { MedalsSection } from "./medals-section";
 import { BestWinsSection, RivalsSection } from "./opponent-sections";
 import { StatisticBars } from "./statistic-bars";
@@ -44,27 +45,29 @@ export const StatisticsSections = memo(function StatisticsSections({
   return (
     <>
       <WinRateCard scope={scope} />
-      <MedalsSection scope={scope} />
-      <StatisticBars
-        scope={scope}
-        title={t("sets.title")}
-        names={["sets", "points", "deciding-sets", "deuce-sets"]}
-        footnote={t("sets.footnote")}
-      />
-      <StatisticBars
-        scope={scope}
-        title={t("comebacks")}
-        names={["first-set-lost", "two-sets-down"]}
-      />
-      <StatisticBars
-        scope={scope}
-        title={t("strength.title")}
-        names={["stronger", "similar", "weaker"]}
-        footnote={t("strength.footnote", { gap: SIMILAR_RATING_GAP })}
-      />
-      <StreaksSection scope={scope} />
-      <BestWinsSection scope={scope} />
-      <RivalsSection scope={scope} />
+      <Deferred>
+        <MedalsSection scope={scope} />
+        <StatisticBars
+          scope={scope}
+          title={t("sets.title")}
+          names={["sets", "points", "deciding-sets", "deuce-sets"]}
+          footnote={t("sets.footnote")}
+        />
+        <StatisticBars
+          scope={scope}
+          title={t("comebacks")}
+          names={["first-set-lost", "two-sets-down"]}
+        />
+        <StatisticBars
+          scope={scope}
+          title={t("strength.title")}
+          names={["stronger", "similar", "weaker"]}
+          footnote={t("strength.footnote", { gap: SIMILAR_RATING_GAP })}
+        />
+        <StreaksSection scope={scope} />
+        <BestWinsSection scope={scope} />
+        <RivalsSection scope={scope} />
+      </Deferred>
     </>
   );
 });

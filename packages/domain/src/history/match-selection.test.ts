@@ -11,7 +11,11 @@ const matches = createAthleteMatches(
     phase: "Final",
   },
   { date: "2026-02-01", competition: { id: "2", name: "COPA" }, athleteB: { id: "3" } },
-  { date: "2025-12-06", score: DECIDING_SET, athleteA: { ratedWeek: "2026-01-05" } },
+  {
+    date: "2025-12-06",
+    score: DECIDING_SET,
+    athleteA: { ratingChange: 12, ratedWeek: "2026-01-05" },
+  },
 );
 
 test.each<[MatchSelection, string[]]>([
@@ -23,5 +27,5 @@ test.each<[MatchSelection, string[]]>([
   [{ opponent: "2", season: 2026 }, ["0"]],
   [{ week: "2026-01-05" }, ["2"]],
 ])("%j selects the matches %j", (selection, expected) => {
-  expect(listMatchIds(selectMatches(matches, selection))).toEqual(expected);
+  expect(listMatchIds(selectMatches(matches, [], selection))).toEqual(expected);
 });

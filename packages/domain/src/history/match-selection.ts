@@ -4,6 +4,8 @@ import { calculateStatistic, countMedals, type StatisticName } from "../statisti
 import type { Medal } from "./competition-summary";
 import { getHeadToHead } from "./head-to-head";
 import { filterBySeason } from "./history";
+import { findRatedWeekStart } from "./rated-weeks";
+import type { RatingSnapshot } from "./snapshots";
 
 /** The matches behind one figure. Apart from `season`, only the first field present applies. */
 export interface MatchSelection {
@@ -18,12 +20,13 @@ export interface MatchSelection {
 
 export function selectMatches(
   careerMatches: readonly AthleteMatch[],
+  snapshots: readonly RatingSnapshot[],
   { season, statistic, medal, opponent, week }: MatchSelection,
 ): readonly AthleteMatch[] {
   const matches = filterBySeason(careerMatches, season);
   if (statistic) return calculateStatistic(statistic, matches).matches;
   if (medal) return countMedals(careerMatches, season)[medal].matches;
   if (opponent) return getHeadToHead(matches, opponent).matches;
-  if (week) return matches.filter((match) => match.athlete.ratedWeek === week);
+  if (week) return matches.filter((match) => findRatedWeekStart(match, snapshots) === week);
   return matches;
 }

@@ -23,6 +23,18 @@ test("a match belongs to the week in which it was rated, not the one in which it
   expect(weeks.map((week) => listMatchIds(week.matches))).toEqual([[], [], ["0"]]);
 });
 
+test("points with no rated week belong to the first change after the match", () => {
+  const { snapshots } = createHistory({ ratings: [1000, 1000, 1012], lastWeekStart: LAST_WEEK });
+  const matches = createAthleteMatches({ date: "2025-03-04", athleteA: { ratingChange: 12 } });
+  expect(listRatedWeeks(snapshots, matches).at(-1)?.matches).toEqual(matches);
+});
+
+test("a match with no points belongs to no week", () => {
+  const { snapshots } = createHistory({ ratings: [1000, 1012], lastWeekStart: LAST_WEEK });
+  const weeks = listRatedWeeks(snapshots, createAthleteMatches({ date: "2025-03-15" }));
+  expect(weeks.flatMap((week) => week.matches)).toEqual([]);
+});
+
 test.each([
   ["explained", [1100, 1079], [15, -36]],
   ["explained", [1100, 1100], [15, -15]],

@@ -1,3 +1,4 @@
+import type { CalendarDay } from "../calendar/calendar-day";
 import { groupBy } from "../collections/group-by";
 import type { AthleteMatch } from "../matches/athlete-match";
 import { sumRatingChanges } from "./match-record";
@@ -20,18 +21,33 @@ export interface RatedWeek extends RatingSnapshot {
   hasNewCategory: boolean;
 }
 
+/**
+ * Returns the week in which the points of `entry` counted. A CSV import can give points with no
+ * week; those belong to the first change after the match.
+ */
+export function findRatedWeekStart(
+  entry: AthleteMatch,
+  snapshots: readonly RatingSnapshot[],
+): CalendarDay | undefined {
+  const { ratingChange, ratedWeek } = entry.athlete;
+  if (ratingChange === null) return undefined;
+  if (ratedWeek !== null) return ratedWeek;
+  return snapshots.find(({ weekStart, change }) => weekStart > entry.match.date && change !== 0)
+    ?.weekStart;
+}
+
 function explainChange(change: number | null, matchPoints: number | null): ChangeExplanation {
   if (change === null) return "first";
   if (matchPoints === null) return change === 0 ? "unchanged" : "unexplained";
   return matchPoints === change ? "explained" : "mismatch";
 }
 
-/** Joins each of `snapshots`, which are ordered oldest first, with the matches rated in it. */
+/** Joins all of an athlete's `snapshots`, ordered oldest first, with the matches rated in each. */
 export function listRatedWeeks(
   snapshots: readonly RatingSnapshot[],
   matches: readonly AthleteMatch[],
 ): RatedWeek[] {
-  const matchesByWeek = groupBy(matches, (match) => match.athlete.ratedWeek);
+  const matchesByWeek = groupBy(matches, (entry) => findRatedWeekStart(entry, snapshots));
   return snapshots.map((snapshot, index) => {
     const ratedMatches = matchesByWeek.get(snapshot.weekStart) ?? [];
     const matchPoints = sumRatingChanges(ratedMatches);
