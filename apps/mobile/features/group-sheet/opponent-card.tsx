@@ -31,6 +31,7 @@ function Affiliation({ athlete: { state, club } }: { athlete: AthleteRow }): Rea
 }
 
 function OpponentHeader({ opponent, action }: Omit<OpponentCardProps, "me">): ReactNode {
+  const { t } = useTranslation();
   return (
     <YStack paddingLeft="$4" paddingBottom="$1" backgroundColor="$accentSoft">
       <XStack alignItems="flex-start" paddingRight="$1">
@@ -47,7 +48,14 @@ function OpponentHeader({ opponent, action }: Omit<OpponentCardProps, "me">): Re
         <Text variant="figure" numeric>
           {opponent.rating}
         </Text>
-        <WeeklyChange athlete={opponent} hasBackground />
+        <YStack>
+          <WeeklyChange athlete={opponent} />
+          {opponent.active && (
+            <Text variant="caption" muted>
+              {t("change.thisWeek")}
+            </Text>
+          )}
+        </YStack>
         <Affiliation athlete={opponent} />
       </XStack>
     </YStack>

@@ -17,6 +17,7 @@ import { MissingAthleteRow } from "@/components/missing-athlete-row";
 import { RouteLink } from "@/components/route-link";
 import { WeeklyChange } from "@/components/weekly-change";
 import { useAthleteLookups } from "@/lib/athletes/use-athlete-lookups";
+import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import type { Me } from "@/lib/records";
 
@@ -50,32 +51,31 @@ function NextCategoryProgress({ athlete }: { athlete: AthleteRow }): ReactNode {
 function RatingSummary({ athlete }: { athlete: AthleteRow }): ReactNode {
   const { t } = useTranslation(["me", "common"]);
   const { formatInteger } = useFormatters();
+  const { category, nationalRank } = athlete;
   return (
     <TableCard>
       <YStack>
-        <XStack alignItems="baseline" gap="$3">
-          <Text strong color="$onTable" flex={1}>
-            {athlete.name}
-          </Text>
-          <Text variant="small" strong color="$onTableMuted">
-            {t("common:category.name", { category: athlete.category })}
-          </Text>
-        </XStack>
-        <XStack alignItems="center" flexWrap="wrap" columnGap="$2">
+        <Text variant="heading" color="$onTable">
+          {athlete.name}
+        </Text>
+        <Text variant="small" color="$onTableMuted">
+          {joinDetails(
+            t("common:category.name", { category }),
+            nationalRank !== null && t("card.rank", { rank: formatInteger(nationalRank) }),
+          )}
+        </Text>
+        <XStack alignItems="center" justifyContent="space-between" flexWrap="wrap" columnGap="$3">
           <Text variant="display" maxFontSizeMultiplier={1.4} numeric color="$onTable">
             {athlete.rating}
           </Text>
-          <WeeklyChange athlete={athlete} hasBackground />
-          {athlete.nationalRank !== null && (
-            <YStack flex={1} minWidth={72} alignItems="flex-end">
-              <Text variant="title" numeric color="$onTable">
-                {t("card.rank", { rank: formatInteger(athlete.nationalRank) })}
+          <YStack alignItems="flex-end">
+            <WeeklyChange athlete={athlete} variant="title" color="$onTable" />
+            {athlete.active && (
+              <Text variant="caption" color="$onTableMuted">
+                {t("common:change.thisWeek")}
               </Text>
-              <Text variant="caption" color="$onTableMuted" textAlign="right">
-                {t("card.nationalRank")}
-              </Text>
-            </YStack>
-          )}
+            )}
+          </YStack>
         </XStack>
       </YStack>
       <FormStrip results={parseForm(athlete.form).results} />
