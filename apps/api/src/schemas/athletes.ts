@@ -47,7 +47,10 @@ export const standingsSchema: z.ZodType<AthletePage> = z
       z.object({
         ...athleteRowShape,
         position: z.int().describe("Position in the filtered list; ties share one."),
-        positionChange: z.int().nullable().describe("Positions gained since the previous week."),
+        positionChange: z
+          .int()
+          .nullable()
+          .describe("Positions gained this week; null when new to the list."),
       }),
     ),
   })

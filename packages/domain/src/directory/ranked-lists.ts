@@ -2,6 +2,7 @@ import type { AthleteRow } from "../athletes/athlete";
 import type { Gender } from "../athletes/categories";
 import type { CalendarDay } from "../calendar/calendar-day";
 import { matchesFilter, type AthleteFilter } from "./athlete-filter";
+import { getPreviousCategory, getPreviousRating } from "./previous-week";
 import { createRankCounter, mapScoresToRanks } from "./rank-counter";
 
 /** The active athletes that fit one filter, in directory order. */
@@ -9,7 +10,7 @@ export interface RankedList {
   athletes: readonly AthleteRow[];
   /** `positions[n]` is the position of `athletes[n]`. */
   positions: readonly number[];
-  /** Returns last week's position among the same athletes, or undefined for a new athlete. */
+  /** Returns last week's position, or undefined for an athlete who was not in the list then. */
   getPreviousPosition: (athlete: AthleteRow) => number | undefined;
 }
 
@@ -20,20 +21,24 @@ export interface RankedListFilter extends AthleteFilter {
 // Clients choose `playedSince`, so its values need a bound. The other filters have few values.
 const MAX_CACHED_DAYS = 4;
 
-function getPreviousRating({ rating, weeklyChange }: AthleteRow): number | null {
-  return weeklyChange === null ? null : rating - weeklyChange;
-}
-
-function rankAthletes(athletes: readonly AthleteRow[]): RankedList {
-  const getNextRank = createRankCounter();
+/** Ranks the `candidates` of `category`, or all of them when it is undefined. */
+function rankAthletes(candidates: readonly AthleteRow[], category?: Category): RankedList {
+  // A division's members change: last week's include those who have since left it.
+  const getListedPreviousRating = (athlete: AthleteRow): number | null =>
+    !category || getPreviousCategory(athlete) === category ? getPreviousRating(athlete) : null;
   const previousRanks = mapScoresToRanks(
-    athletes.map(getPreviousRating).filter((rating) => rating !== null),
+    candidates.map(getListedPreviousRating).filter((rating) => rating !== null),
   );
+
+  const athletes = category
+    ? candidates.filter((athlete) => athlete.category === category)
+    : candidates;
+  const getNextRank = createRankCounter();
   return {
     athletes,
     positions: athletes.map((athlete) => getNextRank(athlete.rating)),
     getPreviousPosition: (athlete) => {
-      const previousRating = getPreviousRating(athlete);
+      const previousRating = getListedPreviousRating(athlete);
       return previousRating === null ? undefined : previousRanks.get(previousRating);
     },
   };
@@ -51,15 +56,19 @@ export class RankedLists {
     const key = `${gender}/${category}/${state}`;
     let list = lists.get(key);
     if (!list) {
-      const filter = { category, state, playedSince };
-      const candidates =
-        state && category
-          ? this.getList({ gender, state, playedSince }).athletes
-          : this.activeAthletes[gender];
-      list = rankAthletes(candidates.filter((athlete) => matchesFilter(athlete, filter)));
+      list = rankAthletes(this.findCandidates({ gender, category, state, playedSince }), category);
       lists.set(key, list);
     }
     return list;
+  }
+
+  /** Applies every field of `filter` but `category`. */
+  private findCandidates({ category, ...filter }: RankedListFilter): readonly AthleteRow[] {
+    const athletes = this.activeAthletes[filter.gender];
+    if (!filter.state && !filter.playedSince) return athletes;
+    // The divisions of one filter share a single scan of the directory.
+    if (category) return this.getList(filter).athletes;
+    return athletes.filter((athlete) => matchesFilter(athlete, filter));
   }
 
   private getListsOfDay(playedSince: CalendarDay | undefined): Map<string, RankedList> {

@@ -135,7 +135,7 @@ test("agrees with a naive scan", async () => {
   const queryArbitrary = fc.record({
     terms: fc.array(termArbitrary, { minLength: 1, maxLength: 3 }),
     gender: createOptionalArbitrary("M", "F"),
-    category: createOptionalArbitrary("A"),
+    category: createOptionalArbitrary("O"),
     state: createOptionalArbitrary("SP"),
     limit: fc.integer({ min: 1, max: 12 }),
   });

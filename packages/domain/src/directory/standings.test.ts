@@ -11,7 +11,7 @@ import {
 
 const filterArbitrary = fc.record({
   gender: fc.constantFrom("M", "F"),
-  category: createOptionalArbitrary("A", "B"),
+  category: createOptionalArbitrary("N", "O", "I", "J"),
   state: createOptionalArbitrary("SP", "RJ"),
   playedSince: createOptionalArbitrary(
     "2025-01-01",
@@ -22,27 +22,53 @@ const filterArbitrary = fc.record({
   ),
 });
 
+/** The generated ratings lie around one band limit, 251. */
+function inferPreviousCategory({ gender, category, rating, weeklyChange }: DirectoryRecord) {
+  const previousRating = rating - (weeklyChange ?? 0);
+  if (previousRating < 251 && rating >= 251) return gender === "M" ? "O" : "J";
+  if (previousRating >= 251 && rating < 251) return gender === "M" ? "N" : "I";
+  return category;
+}
+
 function listNaively(records: DirectoryRecord[], query: StandingsQuery) {
-  const listed = records
-    .filter((record) => record.active && record.gender === query.gender)
-    .filter((record) => !query.category || record.category === query.category)
-    .filter((record) => !query.state || record.state === query.state)
-    .filter(
-      (record) =>
-        !query.playedSince ||
-        (record.lastPlayedOn !== null && record.lastPlayedOn >= query.playedSince),
-    );
-  const previousRatings = listed.flatMap(({ rating, weeklyChange }) =>
-    weeklyChange === null ? [] : [rating - weeklyChange],
-  );
-  return listed.toSorted(compareRecords).map(({ id, rating, weeklyChange }) => {
+  const { gender, category, state, playedSince } = query;
+  const candidates = records
+    .filter((record) => record.active && record.gender === gender)
+    .filter((record) => !state || record.state === state)
+    .filter((record) => !playedSince || (record.lastPlayedOn ?? "") >= playedSince);
+  const listed = candidates.filter((record) => !category || record.category === category);
+  const previouslyListed = candidates
+    .filter((record) => record.weeklyChange !== null)
+    .filter((record) => !category || inferPreviousCategory(record) === category)
+    .map(({ id, rating, weeklyChange }) => ({ id, rating: rating - weeklyChange! }));
+
+  return listed.toSorted(compareRecords).map(({ id, rating }) => {
     const position = 1 + listed.filter((other) => other.rating > rating).length;
-    if (weeklyChange === null) return { id, position, positionChange: null };
+    const previous = previouslyListed.find((other) => other.id === id);
+    if (!previous) return { id, position, positionChange: null };
     const previousPosition =
-      1 + previousRatings.filter((other) => other > rating - weeklyChange).length;
+      1 + previouslyListed.filter((other) => other.rating > previous.rating).length;
     return { id, position, positionChange: previousPosition - position };
   });
 }
+
+test("a relegated athlete is new to the division and moves nobody up", async () => {
+  const directory = await createDirectory([
+    { category: "O", rating: 250, weeklyChange: 0 },
+    { category: "O", rating: 245, weeklyChange: -15 },
+  ]);
+  const { athletes } = listStandings(directory, { gender: "M", category: "O" });
+  expect(athletes.map(({ positionChange }) => positionChange)).toEqual([0, null]);
+});
+
+test("a promoted athlete moves up those who stay in the division", async () => {
+  const directory = await createDirectory([
+    { category: "N", rating: 270, weeklyChange: 20 },
+    { category: "O", rating: 245, weeklyChange: 0 },
+  ]);
+  const { athletes } = listStandings(directory, { gender: "M", category: "O" });
+  expect(athletes).toMatchObject([{ position: 1, positionChange: 1 }]);
+});
 
 test("tied athletes share a position: 1, 2, 2, 4", async () => {
   const directory = await createDirectory([900, 1000, 1100, 1000].map((rating) => ({ rating })));
@@ -58,6 +84,11 @@ test("ties are ordered by name ignoring accents, then by numeric id", async () =
   ]);
   const { athletes } = listStandings(directory, { gender: "M" });
   expect(athletes.map(({ id }) => id)).toEqual(["9", "10", "1"]);
+});
+
+test("a weekly change larger than the rating does not fail a division", async () => {
+  const directory = await createDirectory([{ category: "O", rating: 100, weeklyChange: 150 }]);
+  expect(listStandings(directory, { gender: "M", category: "O" }).total).toBe(1);
 });
 
 test("a page has 50 rows by default", async () => {

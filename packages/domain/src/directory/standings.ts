@@ -19,7 +19,7 @@ export interface StandingsQuery extends AthleteFilter, PageQuery {
 export interface StandingRow extends AthleteRow {
   /** Rank within the filtered list. */
   position: number;
-  /** Positions gained since last week among the same athletes; null for a new athlete. */
+  /** Positions gained since last week; null for an athlete who is new to the list. */
   positionChange: number | null;
 }
 

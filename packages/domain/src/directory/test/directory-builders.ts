@@ -54,7 +54,7 @@ export const NAME_WORDS = [
   "Sá",
 ];
 
-/** Records with few distinct values, so that ties and namesakes are common. */
+/** Records with few distinct values, so that ties, namesakes and promotions are common. */
 export const recordsArbitrary: fc.Arbitrary<DirectoryRecord[]> = fc.uniqueArray(
   fc.record({
     id: fc.integer({ min: 1, max: 130 }).map(String),
@@ -64,7 +64,7 @@ export const recordsArbitrary: fc.Arbitrary<DirectoryRecord[]> = fc.uniqueArray(
     gender: fc.constantFrom("M", "F"),
     clubId: fc.constantFrom(null, "santos-sp", "silva-rj"),
     state: fc.constantFrom(null, "SP", "RJ"),
-    category: fc.constantFrom("A", "B"),
+    category: fc.constantFrom("N", "O", "I", "J"),
     rating: fc.integer({ min: 250, max: 254 }),
     active: fc.constantFrom(true, true, true, false),
     updatedAt: fc.constantFrom("2026-03-02T04:00:00.000Z", "2026-03-09T04:00:00.000Z"),
