@@ -6,9 +6,9 @@ import { createRouter } from "./http/router";
 import { createLogger } from "./logger";
 import { JOAO } from "./test/sample-data";
 import { SAMPLE_PATHS } from "./test/sample-paths";
-import { useTestServer } from "./test/test-server";
+import { shareTestServer } from "./test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 const LARGE_PATH = `/api/athletes/${JOAO}/history`;
 
 describe("ETag", () => {

@@ -7,10 +7,10 @@ import {
   createSampleDatabase,
   publishChange,
   startTestServer,
-  useTestServer,
+  shareTestServer,
 } from "../test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 
 /** Changes the rating in the directory and in the history, which the server reads separately. */
 function publishRating(database: Database, rating: number) {

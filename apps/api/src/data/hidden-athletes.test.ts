@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from "vitest";
 import { BRUNO, CARLOS, JOAO } from "../test/sample-data";
 import { SAMPLE_PATHS } from "../test/sample-paths";
-import { useTestServer } from "../test/test-server";
+import { shareTestServer } from "../test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 const MASKED_SIDE = {
   id: null,
   name: null,

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CARLOS, JOAO } from "../test/sample-data";
-import { useTestServer } from "../test/test-server";
+import { shareTestServer } from "../test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 
 const listIds = (count: number) => Array.from({ length: count }, (_, index) => index + 1).join(",");
 

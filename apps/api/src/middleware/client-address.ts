@@ -1,13 +1,13 @@
 import type { IncomingMessage } from "node:http";
-import { isIP, isIPv6 } from "node:net";
+import { isIP } from "node:net";
 import ipaddr from "ipaddr.js";
+import { LRUCache } from "lru-cache";
 import proxyAddress from "proxy-addr";
 
 // Providers delegate up to a /56 to one subscriber, who can use any address in it.
 const IPV6_PREFIX_BYTES = 56 / 8;
 
 function toClientKey(address: string): string {
-  if (!isIPv6(address)) return address;
   const [addressWithoutZone = address] = address.split("%");
   const parsed = ipaddr.process(addressWithoutZone);
   if (parsed.kind() === "ipv4") return parsed.toString();
@@ -22,8 +22,10 @@ export function createClientKeyResolver(
   trustedProxies: string[],
 ): (request: IncomingMessage) => string {
   const isTrustedProxy = proxyAddress.compile(trustedProxies);
+  // Parsing an address costs more than the rest of the rate limit.
+  const keysByAddress = new LRUCache<string, string>({ max: 256, memoMethod: toClientKey });
   return (request) => {
     const address = proxyAddress(request, isTrustedProxy);
-    return toClientKey(isIP(address) ? address : (request.socket.remoteAddress ?? ""));
+    return keysByAddress.memo(isIP(address) ? address : (request.socket.remoteAddress ?? ""));
   };
 }

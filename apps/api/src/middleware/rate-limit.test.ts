@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
-import { startTestServer, useTestServer } from "../test/test-server";
+import { startTestServer, shareTestServer } from "../test/test-server";
 import { createRequestCounter, MAX_TRACKED_CLIENTS } from "./rate-limit";
 
-const api = useTestServer();
+const api = shareTestServer();
 
 /** Sends one request for each X-Forwarded-For value to a server that allows one a minute. */
 async function getStatuses(trustedProxies: string[], forwardedForValues: string[]) {

@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { ANA, BRUNO, CARLOS, INACTIVE, JOAO, NEWCOMER } from "../test/sample-data";
-import { useTestServer } from "../test/test-server";
+import { shareTestServer } from "../test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 
 async function getMatch(matchId: string) {
   const { matches } = await api.getJson(`/athletes/${JOAO}/matches`);

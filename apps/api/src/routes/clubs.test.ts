@@ -8,12 +8,12 @@ import {
   insertSampleData,
   JOAO,
 } from "../test/sample-data";
-import { useTestServer } from "../test/test-server";
+import { shareTestServer } from "../test/test-server";
 
 const HIDDEN_MEMBER = 300;
 const TEAM_IDS = [301, 302, 303, 304, 305];
 
-const api = useTestServer(async (database) => {
+const api = shareTestServer(async (database) => {
   await insertSampleData(database);
   await database
     .insertInto("clubs")

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 import { CARLOS, JOAO } from "../test/sample-data";
-import { useTestServer } from "../test/test-server";
+import { shareTestServer } from "../test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 
 const COMPETITION = {
   id: "5246",

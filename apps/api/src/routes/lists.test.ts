@@ -1,9 +1,9 @@
 import { buildDirectory, listStandings, searchAthletes } from "@set-a-set/domain";
 import { describe, expect, test } from "vitest";
 import { ANA, BRUNO, CARLOS, INACTIVE, JOAO, NEWCOMER } from "../test/sample-data";
-import { useTestServer } from "../test/test-server";
+import { shareTestServer } from "../test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 
 test.each([
   ["/ranking?gender=M", [JOAO, BRUNO, CARLOS, NEWCOMER]],

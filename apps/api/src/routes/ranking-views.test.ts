@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 import { CARLOS, INACTIVE, JOAO } from "../test/sample-data";
-import { useTestServer } from "../test/test-server";
+import { shareTestServer } from "../test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 
 test("a location's index is the offset of the athlete's row", async () => {
   const { location } = await api.getJson(

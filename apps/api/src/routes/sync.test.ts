@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
-import { useTestServer } from "../test/test-server";
+import { shareTestServer } from "../test/test-server";
 
-const api = useTestServer();
+const api = shareTestServer();
 
 const OK_RUN = {
   started_at: new Date("2026-03-02T04:00:00Z"),

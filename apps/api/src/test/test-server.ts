@@ -89,7 +89,7 @@ interface SharedTestServer extends Awaited<ReturnType<typeof openServer>> {
 }
 
 /** Shares one database and server among the tests of a file. The fields are set in `beforeAll`. */
-export function useTestServer(
+export function shareTestServer(
   insertData: (database: Database) => Promise<unknown> = insertSampleData,
 ) {
   const api = {} as SharedTestServer;
