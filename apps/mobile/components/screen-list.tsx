@@ -1,6 +1,7 @@
 import { Column } from "@set-a-set/ui";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
+import { PauseWhenCovered } from "./pause-when-covered";
 import { useScreenScrollProps } from "./use-screen-scroll-props";
 
 interface ScreenListProps<Item> extends Pick<
@@ -23,21 +24,23 @@ export function ScreenList<Item>({
   ...props
 }: ScreenListProps<Item>): ReactNode {
   return (
-    <FlashList
-      {...useScreenScrollProps()}
-      // Rows are replaced when a filter changes, so there is no row to keep in view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={1.5}
-      renderItem={({ item }) => <Column>{renderItem(item)}</Column>}
-      ListHeaderComponent={
-        header ? (
-          <Column paddingHorizontal="$4" paddingVertical="$2" gap="$3">
-            {header}
-          </Column>
-        ) : null
-      }
-      ListFooterComponent={<Column>{footer}</Column>}
-      {...props}
-    />
+    <PauseWhenCovered>
+      <FlashList
+        {...useScreenScrollProps()}
+        // Rows are replaced when a filter changes, so there is no row to keep in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReachedThreshold={1.5}
+        renderItem={({ item }) => <Column>{renderItem(item)}</Column>}
+        ListHeaderComponent={
+          header ? (
+            <Column paddingHorizontal="$4" paddingVertical="$2" gap="$3">
+              {header}
+            </Column>
+          ) : null
+        }
+        ListFooterComponent={<Column>{footer}</Column>}
+        {...props}
+      />
+    </PauseWhenCovered>
   );
 }
