@@ -95,7 +95,7 @@ test("hidden and name-only opponents are not links", async ({ page, backend }) =
   await expect(page.getByRole("link", { name: /Unnamed athlete|Nicanor|Leopoldo/ })).toHaveCount(0);
 });
 
-test("a history of 1,500 matches scrolls to its end with few rows mounted", async ({
+test("a history of 1,500 matches scrolls to its end, and is still there after Back", async ({
   page,
   backend,
 }) => {
@@ -109,13 +109,17 @@ test("a history of 1,500 matches scrolls to its end with few rows mounted", asyn
   );
   await page.goto(HISTORY_PATH);
   await page.getByRole("heading", { name: "TAÇA PALMAS" }).hover();
+  const oldestCompetition = page.getByRole("heading", { name: "ETAPA 1", exact: true });
 
   await expect(async () => {
     await page.mouse.wheel(0, 100_000);
-    await expect(page.getByRole("heading", { name: "ETAPA 1", exact: true })).toBeInViewport({
-      timeout: 500,
-    });
+    await expect(oldestCompetition).toBeInViewport({ timeout: 500 });
   }).toPass();
+  await oldestCompetition.tap();
+  await expect(page).toHaveURL(/competitions/);
+  await page.getByRole("button", { name: "Back" }).tap();
 
+  await expect(page).toHaveURL(HISTORY_PATH);
+  await expect(oldestCompetition).toBeInViewport();
   expect(await page.getByRole("link").count()).toBeLessThan(60);
 });

@@ -1,7 +1,7 @@
 import type { CompetitionSummary, Participation } from "@set-a-set/domain";
 import { Icon, ListRow, Text, XStack, YStack } from "@set-a-set/ui";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 import { getCompetitionHref } from "@/features/competitions/competition-href";
@@ -35,7 +35,7 @@ interface CompetitionHeaderProps {
 }
 
 /** A competition with the athlete's record, round reached and net points. It opens the competition. */
-export function CompetitionHeader({
+export const CompetitionHeader = memo(function CompetitionHeader({
   summary,
   showsResults,
   backgroundColor = "$subtle",
@@ -73,4 +73,4 @@ export function CompetitionHeader({
       </ListRow>
     </RouteLink>
   );
-}
+});

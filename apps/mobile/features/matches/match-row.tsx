@@ -1,6 +1,6 @@
 import { findScoreError, isCountedMatch, type AthleteMatch } from "@set-a-set/domain";
 import { Badge, ListRow, StaticRow, Text, XStack, YStack, type BadgeTone } from "@set-a-set/ui";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 import { getCompetitionHref } from "@/features/competitions/competition-href";
@@ -35,7 +35,7 @@ function SetScores({ entry: { sets, match } }: { entry: AthleteMatch }): ReactNo
 }
 
 /** A full-width row for one match, read from the athlete's side. */
-export function MatchRow({
+export const MatchRow = memo(function MatchRow({
   entry,
   subject = "opponent",
   showsEventCategory = false,
@@ -107,4 +107,4 @@ export function MatchRow({
       <ListRow alignItems="flex-start">{content}</ListRow>
     </RouteLink>
   );
-}
+});

@@ -2,6 +2,7 @@ import { useAthleteHistory } from "@set-a-set/api-client";
 import { Column, ListSkeleton } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { useAthleteParams } from "@/features/profile/use-athlete-params";
@@ -22,7 +23,11 @@ export function MatchesScreen(): ReactNode {
           </Column>
         }
       >
-        {(data) => <MatchList history={data} selection={selection} />}
+        {(data) => (
+          <Deferred>
+            <MatchList history={data} selection={selection} />
+          </Deferred>
+        )}
       </ResourceView>
     </Screen>
   );

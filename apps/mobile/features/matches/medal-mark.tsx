@@ -1,6 +1,6 @@
 import type { Medal } from "@set-a-set/domain";
 import { Icon, View } from "@set-a-set/ui";
-import MedalIcon from "lucide-react-native/icons/medal";
+import Award from "lucide-react-native/icons/award";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 
@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 export function MedalMark({ medal, size }: { medal: Medal; size: number }): ReactNode {
   return (
     <View padding={size * 0.2} borderRadius="$full" backgroundColor={`$${medal}`}>
-      <Icon icon={medal === "gold" ? Trophy : MedalIcon} color="onMedal" size={size * 0.6} />
+      <Icon icon={medal === "gold" ? Trophy : Award} color="onMedal" size={size * 0.6} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { parseForm } from "@set-a-set/domain";
 import { CardsSkeleton, Text, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { ScreenScroll } from "@/components/screen-scroll";
@@ -10,6 +11,7 @@ import { MeButton } from "@/features/me/me-button";
 import { MyRecordCard } from "@/features/me/my-record-card";
 import { NoteEditor } from "@/features/notes/note-editor";
 import { ShareButton } from "@/features/share/share-button";
+import type { NamedAthlete } from "@/lib/records";
 import { ProfileHeader } from "./profile-header";
 import { ProfileHistory } from "./profile-history";
 import { RecordCard } from "./record-card";
@@ -19,6 +21,21 @@ import { useRecordedAthlete } from "./use-recorded-athlete";
 
 const HEADER_HEIGHT = 208;
 const HISTORY_HEIGHTS = [136, 66, 400];
+
+function UserRecords({ athlete }: { athlete: NamedAthlete }): ReactNode {
+  const { t } = useTranslation("profile");
+  return (
+    <YStack gap="$3" paddingTop="$3">
+      <NoteEditor athlete={athlete} />
+      <YStack alignItems="center">
+        <MeButton athlete={athlete} />
+        <Text variant="caption" muted>
+          {t("federationNumber", { id: athlete.id })}
+        </Text>
+      </YStack>
+    </YStack>
+  );
+}
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation("profile");
@@ -44,27 +61,19 @@ export function ProfileScreen(): ReactNode {
       <ScreenScroll>
         <YStack gap="$2">
           {athlete && <ProfileHeader athlete={athlete} />}
-          {athlete && isUnreachable && (
-            <>
-              <RecordCard recent={parseForm(athlete.form)} />
-              <MyRecordCard athlete={athlete} />
-            </>
-          )}
-          <ResourceView resource={history} skeleton={<CardsSkeleton heights={skeletonHeights} />}>
-            {(data) => <ProfileHistory history={data} />}
-          </ResourceView>
+          <Deferred>
+            {athlete && isUnreachable && (
+              <>
+                <RecordCard recent={parseForm(athlete.form)} />
+                <MyRecordCard athlete={athlete} />
+              </>
+            )}
+            <ResourceView resource={history} skeleton={<CardsSkeleton heights={skeletonHeights} />}>
+              {(data) => <ProfileHistory history={data} />}
+            </ResourceView>
+            {subject && history.status !== "restoring" && <UserRecords athlete={subject} />}
+          </Deferred>
         </YStack>
-        {subject && history.status !== "restoring" && (
-          <>
-            <NoteEditor athlete={subject} />
-            <YStack alignItems="center">
-              <MeButton athlete={subject} />
-              <Text variant="caption" muted>
-                {t("federationNumber", { id: subject.id })}
-              </Text>
-            </YStack>
-          </>
-        )}
       </ScreenScroll>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { findSnapshotInEffect, type AthleteHistory } from "@set-a-set/domain";
+import { findSnapshotInEffect, shortenPersonName, type AthleteHistory } from "@set-a-set/domain";
 import { Text, useColors, View, XStack, YStack } from "@set-a-set/ui";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -68,7 +68,7 @@ export function ComparisonGraph({ histories, seriesList }: ComparisonGraphProps)
           <XStack key={athlete.id} alignItems="center" gap="$2">
             <SeriesSwatch seriesIndex={index} />
             <Text variant="small" flex={1}>
-              {athlete.name}
+              {shortenPersonName(athlete.name)}
             </Text>
             <Text variant="small" fontWeight="700" numeric>
               {value?.rating ?? "—"}

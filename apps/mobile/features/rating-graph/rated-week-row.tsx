@@ -1,6 +1,6 @@
 import { countRecord, type RatedWeek } from "@set-a-set/domain";
 import { Badge, ListRow, StaticRow, Text, XStack, YStack } from "@set-a-set/ui";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChangeIndicator } from "@/components/change-indicator";
 import { RouteLink } from "@/components/route-link";
@@ -10,7 +10,13 @@ import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import { ChangeExplanationText } from "./change-explanation-text";
 
-export function RatedWeekRow({ week, isPeak }: { week: RatedWeek; isPeak: boolean }): ReactNode {
+export const RatedWeekRow = memo(function RatedWeekRow({
+  week,
+  isPeak,
+}: {
+  week: RatedWeek;
+  isPeak: boolean;
+}): ReactNode {
   const { t } = useTranslation("graph");
   const { formatDay } = useFormatters();
   const getRecordLabel = useRecordLabel();
@@ -51,4 +57,4 @@ export function RatedWeekRow({ week, isPeak }: { week: RatedWeek; isPeak: boolea
       <ListRow alignItems="flex-start">{content}</ListRow>
     </RouteLink>
   );
-}
+});

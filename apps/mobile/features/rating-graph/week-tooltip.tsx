@@ -9,8 +9,8 @@ import { getMatchesHref } from "@/features/matches/matches-href";
 import { useFormatters } from "@/lib/language/use-formatters";
 import { TOOLTIP_STYLE } from "./tooltip-style";
 
-/** Fits the longest date, so that the tooltip keeps its size during a drag. */
-const MIN_WIDTH = 176;
+/** Keeps the size steady while a drag changes the date. */
+const MIN_WIDTH = 168;
 
 /** The week, rating and change. It opens the matches rated in `week`, if there are any. */
 export function WeekTooltip({ week }: { week: RatedWeek }): ReactNode {
@@ -23,7 +23,7 @@ export function WeekTooltip({ week }: { week: RatedWeek }): ReactNode {
       <Text variant="caption" muted numeric>
         {t("week", { date: formatDay(week.weekStart) })}
       </Text>
-      <XStack alignItems="center" gap="$2">
+      <XStack alignItems="center" justifyContent="space-between" gap="$2">
         <Text variant="title" numeric>
           {week.rating}
         </Text>
