@@ -69,7 +69,9 @@ export class TestDevice {
     }
     const children = createElement(SavedDataScope, null, createElement(TestScreen));
     await runAction(() =>
-      this.screens.push(create(DataClientProvider({ client: this.client, children }))),
+      this.screens.push(
+        create(createElement(DataClientProvider, { client: this.client }, children)),
+      ),
     );
     return screen;
   }

@@ -83,12 +83,10 @@ export class LocalDirectory {
     });
   }
 
-  /** True while the API has answered `query` with data that the device's directory lacks. */
-  hasNewerCopy<Data>(query: SavedQuery<Data>): boolean {
-    const { queries } = this.options;
-    const { directory, savedAt } = this.store.getState();
-    const isOutdated = directory !== null && this.isOutdated(directory);
-    return isOutdated && (queries.getCopy(query)?.savedAt ?? 0) > (savedAt ?? 0);
+  /** True while the API has answered `query` with data that `directory` lacks. */
+  hasNewerCopy<Data>(query: SavedQuery<Data>, directory: Directory): boolean {
+    const copySavedAt = this.options.queries.getCopy(query)?.savedAt ?? 0;
+    return this.isOutdated(directory) && copySavedAt > (this.store.getState().savedAt ?? 0);
   }
 
   clearDirectory(): void {

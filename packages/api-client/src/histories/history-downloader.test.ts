@@ -65,7 +65,7 @@ describe("useHistoryDownload", () => {
     const device = new TestDevice();
     const screen = await device.openScreen(useDownload);
     prepareDevice?.(device);
-    let download;
+    let download!: ReturnType<typeof screen.result.startDownload>;
     await runAction(() => (download = screen.result.startDownload()));
     return { device, screen, download };
   }

@@ -3,40 +3,34 @@ import { useCallback, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import type { DataClient } from "../data-client";
 import type { DirectoryQuery } from "../directory/directory-queries";
-import { useDataClient } from "./client-context";
+import { useDataClient, useRenderedDirectory } from "./client-context";
 import { getFailureStatus, type Resource } from "./resource";
 import { useScopeParts } from "./saved-data-scope";
 import { useKeyedValue } from "./use-keyed-value";
 import { useSavedQuery } from "./use-saved-query";
 
+const DIRECTORY_PARTS = ["directory"] as const;
+const NO_PARTS = [] as const;
+
 /** Reports the directory to the screen's scope while `isShown`, and returns its `refresh`. */
 function useDirectoryPart(isShown: boolean): () => Promise<void> {
-  const { directory, synchronizer } = useDataClient();
-  const savedAt = useStore(directory.store, (state) => (isShown ? state.savedAt : null));
-  const hasFailed = useStore(directory.store, (state) => isShown && state.hasFailed);
-  const refresh = useCallback(() => synchronizer.refreshDirectory(), [synchronizer]);
-  useScopeParts(
-    useMemo(
-      () => (isShown ? [{ savedAt, hasFailed, refresh }] : []),
-      [isShown, savedAt, hasFailed, refresh],
-    ),
-  );
-  return refresh;
+  const { synchronizer } = useDataClient();
+  useScopeParts(isShown ? DIRECTORY_PARTS : NO_PARTS);
+  useEffect(() => {
+    if (isShown) synchronizer.enableDownloads();
+  }, [synchronizer, isShown]);
+  return useCallback(() => synchronizer.refreshDirectory(), [synchronizer]);
 }
 
 /** The whole directory, for reads that the API does not serve. It is downloaded if missing. */
 export function useDirectory(): Resource<Directory> {
   const client = useDataClient();
-  const directory = useStore(client.directory.store, (state) => state.directory);
-  const hasFailed = useStore(
-    client.directory.store,
-    (state) => state.isRestored && state.hasFailed,
-  );
+  const { directory, isRestored } = useRenderedDirectory();
+  const hasFailed = useStore(client.directory.store, (state) => isRestored && state.hasFailed);
   const isDeviceOnline = useStore(client.connectivity, (state) => state.isDeviceOnline);
   const refresh = useDirectoryPart(true);
 
   useEffect(() => {
-    client.synchronizer.enableDownloads();
     if (directory) return;
     void client.directory.restoreDirectory();
     void refresh();
@@ -50,9 +44,11 @@ export function useDirectory(): Resource<Directory> {
 
 /** The directory from which to read `query`; null if it would replace rows with last week's. */
 export function useDirectoryFor<Data>(query: DirectoryQuery<Data> | null): Directory | null {
-  const { directory } = useDataClient();
-  return useStore(directory.store, (state) =>
-    query && !directory.hasNewerCopy(query) ? state.directory : null,
+  const localDirectory = useDataClient().directory;
+  const { directory } = useRenderedDirectory();
+  return useMemo(
+    () => (directory && query && !localDirectory.hasNewerCopy(query, directory) ? directory : null),
+    [localDirectory, directory, query],
   );
 }
 
@@ -93,10 +89,7 @@ export function useDirectoryQuery<Data>(
 
   const hasFailed = remote.status === "offline" || remote.status === "failed";
   const isUnsaved = hasFailed || remote.status === "loading";
-  const awaitsDirectory = useStore(
-    client.directory.store,
-    (state) => isUnsaved && !state.isRestored,
-  );
+  const awaitsDirectory = !useRenderedDirectory().isRestored && isUnsaved;
   useEffect(() => {
     if (awaitsDirectory) void client.directory.restoreDirectory();
   }, [client, awaitsDirectory]);

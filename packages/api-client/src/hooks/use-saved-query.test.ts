@@ -18,8 +18,8 @@ const listStatuses = (screen) => [...new Set(screen.results.map(({ status }) => 
 async function createDeviceWithSavedProfile() {
   const device = new TestDevice();
   await waitForDownloads();
-  const { notice } = await device.openScreen(useProfile);
-  return { device, savedAt: notice.savedAt };
+  await device.openScreen(useProfile);
+  return { device, savedAt: device.client.queries.getCopy(createHistoryQuery("1"))!.savedAt };
 }
 
 function silencePersisterLogs() {

@@ -10,7 +10,7 @@ import {
   type Resource,
   type ResourceState,
 } from "./resource";
-import { useScopeParts, type ScopePart } from "./saved-data-scope";
+import { useScopeParts, type QueryPart } from "./saved-data-scope";
 import { useKeyedValue } from "./use-keyed-value";
 
 interface QuerySnapshot<Data> {
@@ -52,7 +52,7 @@ export function useSavedQueries<Data>(definitions: readonly SavedQuery<Data>[]):
 
   const resources = useMemo(
     () =>
-      queries.map(({ key }, index): Resource<Data> & ScopePart => {
+      queries.map(({ key }, index): Resource<Data> & QueryPart => {
         const snapshot = snapshots[index] ?? { entry: undefined, hasFailed: false };
         return {
           ...getResourceState(snapshot, isDeviceOnline),

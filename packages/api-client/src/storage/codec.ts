@@ -4,7 +4,7 @@ import { yieldToEventLoop } from "../sleep";
 import { convertToColumns, convertToItems, type Columns } from "./columns";
 
 /** Characters of JSON that are compressed or decompressed in one task. */
-const SEGMENT_LENGTH = 96_000;
+const SEGMENT_LENGTH = 40_000;
 /** A shorter array compresses better together with the rest of the value. */
 const MIN_SEGMENTED_ITEM_COUNT = 20;
 
@@ -31,8 +31,12 @@ function decompressJson(line: string): string {
   return strFromU8(inflateSync(toByteArray(line)), true);
 }
 
+function serializeSegment(items: unknown[]): string {
+  return JSON.stringify(convertToColumns(items));
+}
+
 function splitArray(items: unknown[]): unknown[][] {
-  const sampleLength = JSON.stringify(items.slice(0, MIN_SEGMENTED_ITEM_COUNT)).length;
+  const sampleLength = serializeSegment(items.slice(0, MIN_SEGMENTED_ITEM_COUNT)).length;
   const itemsPerSegment = Math.ceil((SEGMENT_LENGTH * MIN_SEGMENTED_ITEM_COUNT) / sampleLength);
   return Array.from({ length: Math.ceil(items.length / itemsPerSegment) }, (_, index) =>
     items.slice(index * itemsPerSegment, (index + 1) * itemsPerSegment),
@@ -55,8 +59,8 @@ export async function encodeValue(value: unknown): Promise<string> {
 
   const lines = [compressJson(rootJson)];
   for (const segment of segments) {
+    lines.push(compressJson(serializeSegment(segment)));
     await yieldToEventLoop();
-    lines.push(compressJson(JSON.stringify(convertToColumns(segment))));
   }
   return lines.join("\n");
 }
