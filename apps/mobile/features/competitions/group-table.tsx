@@ -1,6 +1,6 @@
 import { buildGroupTable, getEntrantKey, type GroupRow, type Match } from "@set-a-set/domain";
 import { LabelledGroup, Text, XStack, YStack } from "@set-a-set/ui";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { formatRecord, formatScore } from "@/lib/language/formatters";
 import { EntrantLink } from "./entrant-link";
@@ -37,7 +37,11 @@ function TableRow({ row }: { row: GroupRow }): ReactNode {
   );
 }
 
-export function GroupTable({ matches }: { matches: readonly Match[] }): ReactNode {
+export const GroupTable = memo(function GroupTable({
+  matches,
+}: {
+  matches: readonly Match[];
+}): ReactNode {
   const { t } = useTranslation("competitions");
   const rows = buildGroupTable(matches);
   if (rows.length === 0) return null;
@@ -60,4 +64,4 @@ export function GroupTable({ matches }: { matches: readonly Match[] }): ReactNod
       )}
     </YStack>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { Placing } from "@set-a-set/domain";
 import { Icon, TableCard, Text, View, XStack, YStack } from "@set-a-set/ui";
 import Trophy from "lucide-react-native/icons/trophy";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EntrantLink } from "./entrant-link";
 
@@ -53,7 +53,7 @@ function Medallists({ medal, podium }: { medal: Medal; podium: readonly Placing[
 }
 
 /** Three steps with their medallists. The champion's name spans all three. */
-export function Podium({ podium }: { podium: readonly Placing[] }): ReactNode {
+export const Podium = memo(function Podium({ podium }: { podium: readonly Placing[] }): ReactNode {
   return (
     <TableCard gap="$1" paddingHorizontal="$2" paddingBottom={0}>
       <Medallists medal="gold" podium={podium} />
@@ -72,4 +72,4 @@ export function Podium({ podium }: { podium: readonly Placing[] }): ReactNode {
       </XStack>
     </TableCard>
   );
-}
+});
