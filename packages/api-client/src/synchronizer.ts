@@ -46,16 +46,21 @@ export class Synchronizer {
 
   /** Starts polling, and returns the function that stops it. */
   startPolling(): () => void {
-    const unsubscribe = this.observer.subscribe(({ isFetching, isError }) => {
+    const unsubscribeFromSync = this.observer.subscribe(({ isFetching, isError }) => {
       if (isFetching) return;
       this.options.directory.setFailed(isError);
       if (!isError) this.handleSync();
+    });
+    const unsubscribeFromConnectivity = this.options.connectivity.subscribe((state, previous) => {
+      const isBackOnline = previous.isOffline && !state.isOffline;
+      if (isBackOnline && this.observer.getCurrentResult().isError) void this.checkForUpdates();
     });
     const pollTimer = setInterval(() => {
       if (this.isCheckDue()) void this.checkForUpdates();
     }, OFFLINE_POLL_INTERVAL_MS);
     return () => {
-      unsubscribe();
+      unsubscribeFromSync();
+      unsubscribeFromConnectivity();
       clearInterval(pollTimer);
       clearTimeout(this.downloadTimer);
       this.downloadTimer = undefined;
@@ -109,9 +114,10 @@ export class Synchronizer {
   }
 
   private isCheckDue(): boolean {
-    const { connectivity, now } = this.options;
+    const { connectivity, queries, now } = this.options;
     const isOverdue = now() - (this.checkedAt ?? 0) >= ONLINE_POLL_INTERVAL_MS;
-    return this.isAppActive && (connectivity.getState().isOffline || isOverdue);
+    const hasFailure = connectivity.getState().isOffline || queries.hasFailedQuery();
+    return this.isAppActive && (hasFailure || isOverdue);
   }
 
   private handleSync(): void {

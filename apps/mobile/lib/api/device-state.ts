@@ -8,12 +8,17 @@ export function subscribeToDeviceState({ client, recordStore }: DataLayer): () =
   const syncRecords = (): void => void recordStore.getState().syncWithStorage();
   const handleNetworkState = ({ isConnected }: NetworkState): void =>
     client.synchronizer.setDeviceOnline(isConnected !== false);
+  // A failed reading is ignored: the state is only a hint, and requests are sent either way.
+  const readNetworkState = (): void =>
+    void getNetworkStateAsync().then(handleNetworkState, () => undefined);
 
-  // Without a reading the device counts as online, and requests tell the truth.
-  getNetworkStateAsync().then(handleNetworkState, () => undefined);
+  readNetworkState();
   const networkSubscription = addNetworkStateListener(handleNetworkState);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     client.synchronizer.setAppActive(appState === "active");
+    // A suspended app receives no network events.
+    if (appState === "active") readNetworkState();
+    // Retries a failed write, also on the way to the background, where the app can be killed.
     syncRecords();
   });
   const unsubscribeFromStorage = subscribeToExternalChanges(syncRecords);

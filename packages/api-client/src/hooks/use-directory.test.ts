@@ -1,6 +1,13 @@
 import { useState } from "react";
 import { describe, expect, test } from "vitest";
-import { useAthlete, useDirectory, useLatestSync, useSearch, useStandings } from "..";
+import {
+  useAthlete,
+  useAthleteHistory,
+  useDirectory,
+  useLatestSync,
+  useSearch,
+  useStandings,
+} from "..";
 import {
   HOUR_MS,
   runAction,
@@ -121,6 +128,19 @@ test("a refreshed list does not go back to the rows of last week's directory", a
   const screen = await device.openScreen(useRanking);
   await waitForDownloads();
   expect(screen.result.data?.athletes[0].name).toBe("João Pedro Silva");
+});
+
+test("a valid response on one screen ends the offline notice of a list", async () => {
+  const device = await createDeviceWithDirectory();
+  device.api.setFault("status 500");
+  const ranking = await device.openScreen(useRanking);
+  const profile = await device.openScreen(function useProfile() {
+    return useAthleteHistory("1");
+  });
+  await waitForDownloads();
+  device.api.setFault();
+  await runAction(profile.result.refresh);
+  expect(ranking.notice.isOffline).toBe(false);
 });
 
 test("an athlete who is newer than the saved directory comes from the API", async () => {

@@ -65,6 +65,17 @@ describe("without a saved copy", () => {
     expect(listStatuses(screen)).toEqual(["restoring", "loading", "ready"]);
   });
 
+  test("loads by itself after a failure, although a later request succeeded", async () => {
+    const device = new TestDevice();
+    device.api.setFault("status 500", "/athletes/1/");
+    const screen = await device.openScreen(useProfile);
+    await waitForDownloads();
+    await runAction(() => device.client.queries.requestEntry(createHistoryQuery("2")));
+    device.api.setFault();
+    await advanceTime(10_000);
+    expect(screen.result.status).toBe("ready");
+  });
+
   test("escapes an athlete id from a link", async () => {
     const device = new TestDevice();
     await device.openScreen(function useLinkedProfile() {

@@ -28,7 +28,7 @@ export interface ApiRequesterOptions {
 }
 
 /** Covers both attempts of a request. */
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 400;
 
 /** Aborts `signal` and rejects `expiry` when its timeout elapses. */

@@ -10,7 +10,7 @@ import {
   type SavedQuery,
 } from "./saved-query";
 
-export const DEFAULT_MAX_AGE_MS = 6 * 60 * 60 * 1000;
+const DEFAULT_MAX_AGE_MS = 6 * 60 * 60 * 1000;
 
 export interface SavedQueriesOptions {
   queryClient: QueryClient;
@@ -41,6 +41,14 @@ export class SavedQueries {
   /** Returns the newest data version that the server has announced. */
   getDataVersion(): string | null {
     return this.getCopy(latestSyncQuery)?.data?.dataVersion ?? null;
+  }
+
+  /** True when the last request of an open screen's query failed. */
+  hasFailedQuery(): boolean {
+    return this.options.queryClient
+      .getQueryCache()
+      .findAll({ queryKey: SAVED_QUERIES_KEY, type: "active" })
+      .some(({ state }) => state.status === "error");
   }
 
   /** Refetches the queries of open screens that are stale or whose last request failed. */
