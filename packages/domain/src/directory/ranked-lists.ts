@@ -1,5 +1,5 @@
 import type { AthleteRow } from "../athletes/athlete";
-import type { Gender } from "../athletes/categories";
+import type { Category, Gender } from "../athletes/categories";
 import type { CalendarDay } from "../calendar/calendar-day";
 import { matchesFilter, type AthleteFilter } from "./athlete-filter";
 import { getPreviousCategory, getPreviousRating } from "./previous-week";
