@@ -29,7 +29,7 @@ export function createLogger(level: LevelWithSilent, output?: DestinationStream)
 }
 
 /** Batches writes to standard output, and drops lines past `maxLength` if its reader stalls. */
-export function createBufferedOutput(): DestinationStream {
+export function createBufferedOutput(): ReturnType<typeof destination> {
   return destination({
     sync: false,
     minLength: 4096,

@@ -1,39 +1,27 @@
-import { join } from "node:path";
-import { connectDatabase } from "./data/connect-database";
-import { createBufferedOutput, createLogger } from "./logger";
-import { startServer } from "./server";
-import { parseSettings } from "./settings";
+import { parentPort, Worker } from "node:worker_threads";
 
-async function runServer(): Promise<void> {
-  const settings = parseSettings(process.env);
-  const logger = createLogger(settings.LOG_LEVEL, createBufferedOutput());
-  const database = connectDatabase(settings.DATABASE_URL, settings.QUERY_TIMEOUT_MS);
-  try {
-    const server = await startServer({
-      database,
-      logger,
-      clock: () => new Date(),
-      port: settings.PORT,
-      host: settings.LISTEN_ADDRESS,
-      webDirectory: join(import.meta.dirname, "web"),
-      rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
-      trustedProxies: settings.TRUSTED_PROXIES,
-    });
-    // The listeners stay registered: npm forwards a terminal's SIGINT, so it arrives twice.
-    const shutdownSignal = new Promise((resolve) =>
-      process.on("SIGINT", resolve).on("SIGTERM", resolve),
-    );
-    logger.info({ url: server.url }, "server listening");
-    logger.info({ signal: await shutdownSignal }, "server stopping");
-    await server.close();
-  } finally {
-    await database.destroy();
-  }
+// By default V8 sizes its heap from the machine's memory, and lets garbage reach four times the
+// live data. The server runs in a worker thread because only a worker can be given limits in code.
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 };
+
+function startServerThread(): void {
+  const worker = new Worker(import.meta.filename, { resourceLimits: HEAP_LIMITS });
+
+  worker.on("exit", (exitCode) => {
+    process.exitCode = exitCode;
+  });
+  // The listeners stay registered: npm forwards a terminal's SIGINT, so it arrives twice.
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => worker.postMessage(signal));
 }
 
-try {
-  await runServer();
-} catch (error) {
-  console.error(`Cannot run the server. ${error instanceof Error ? error.message : String(error)}`);
-  process.exitCode = 1;
+if (parentPort) {
+  const { runServer } = await import("./server-thread");
+  await runServer(parentPort).catch((error: unknown) => {
+    console.error(
+      `Cannot run the server. ${error instanceof Error ? error.message : String(error)}`,
+    );
+    process.exitCode = 1;
+  });
+} else {
+  startServerThread();
 }

@@ -1,9 +1,9 @@
 import type { Database } from "@set-a-set/database";
 import type { AthleteRow, Competition, Directory } from "@set-a-set/domain";
-import { sql, type Expression } from "kysely";
+import { sql, type Expression, type RawBuilder } from "kysely";
 import { ApiError } from "../http/api-error";
 import type { EncodedBody, Encoding } from "../http/encoded-body";
-import type { ResponseCache } from "../http/response-cache";
+import type { ResponseCache, RowJsonCache } from "../http/response-cache";
 
 /** What the server holds in memory for one data version. */
 export interface Dataset {
@@ -14,8 +14,7 @@ export interface Dataset {
   hiddenAthleteIds: ReadonlySet<number>;
   competitionsById: ReadonlyMap<string, Competition>;
   responseCache: ResponseCache;
-  /** Filled as rows are served. */
-  rowJsonById: Map<string, string>;
+  rowJsonById: RowJsonCache;
   /** Returns the serialized DirectoryPayload, compressed at most once for each `encoding`. */
   getDirectoryBody: (encoding: Encoding) => Promise<EncodedBody>;
 }
@@ -27,20 +26,22 @@ export function createUnavailableError(cause?: unknown): ApiError {
   return new ApiError(503, "The database is unavailable; retry shortly", { cause });
 }
 
+/** Selects the rows of `query` as one JSON array, which Node parses faster than pg parses rows. */
+export function aggregateRows<Row>(query: Expression<Row>): RawBuilder<Row[]> {
+  return sql`(select coalesce(json_agg(result), '[]') from ${query} as result)`;
+}
+
 /** Runs `query` and reads the data version in one statement, and so in one database snapshot. */
 export async function selectRows<Row>(dataset: Dataset, query: Expression<Row>): Promise<Row[]> {
   const { version, rows } = await dataset.database
     .selectFrom("data_version")
-    .select([
-      "version",
-      sql<Row[] | null>`(select json_agg(result) from ${query} as result)`.as("rows"),
-    ])
+    .select(["version", aggregateRows(query).as("rows")])
     .executeTakeFirstOrThrow()
     .catch((cause: unknown) => {
       throw createUnavailableError(cause);
     });
   if (version !== dataset.directory.dataVersion) throw new StaleDatasetError();
-  return rows ?? [];
+  return rows;
 }
 
 /** Returns the row of `athleteId`. An unknown and a hidden athlete give the same 404. */

@@ -21,10 +21,9 @@ export async function loadSnapshots(
 }
 
 export async function loadHistory(dataset: Dataset, athlete: AthleteRow): Promise<AthleteHistory> {
-  const [matches, snapshots] = await Promise.all([
-    loadMatches(dataset, { athleteId: athlete.id }),
-    loadSnapshots(dataset, athlete),
-  ]);
+  // Matches can take megabytes, so they load last and never wait in memory for another query.
+  const snapshots = await loadSnapshots(dataset, athlete);
+  const matches = await loadMatches(dataset, { athleteId: athlete.id });
   const absoluteRankings = dataset.directory.absoluteRankingsByAthleteId.get(athlete.id) ?? [];
   return { athlete, absoluteRankings, matches, snapshots };
 }

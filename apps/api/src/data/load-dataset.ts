@@ -9,46 +9,53 @@ import {
   type DirectoryPayload,
   type DirectoryRecord,
 } from "@set-a-set/domain";
+import { sql } from "kysely";
 import {
   encodeBody,
   HIGH_COMPRESSION,
   type EncodedBody,
   type Encoding,
 } from "../http/encoded-body";
-import { createResponseCache } from "../http/response-cache";
-import type { Dataset } from "./dataset";
+import { createResponseCache, createRowJsonCache } from "../http/response-cache";
+import { aggregateRows, type Dataset } from "./dataset";
 
 // Keeps each statement far below the query timeout at any table size.
-const ATHLETE_BATCH_SIZE = 5000;
+const ATHLETE_BATCH_SIZE = 2000;
+const ISO_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+
+async function loadAthleteBatch(database: Database, afterId: number): Promise<DirectoryRecord[]> {
+  const query = database
+    .selectFrom("athletes")
+    .select([
+      sql<string>`id::text`.as("id"),
+      "name",
+      "gender",
+      "club_id as clubId",
+      "state",
+      "category",
+      "rating",
+      "active",
+      sql<string>`to_char(updated_at at time zone 'UTC', ${ISO_TIMESTAMP_FORMAT})`.as("updatedAt"),
+      "weekly_change as weeklyChange",
+      "form",
+      "last_played_on as lastPlayedOn",
+    ])
+    .where("id", ">", afterId)
+    .where("id", "not in", database.selectFrom("hidden_athletes").select("athlete_id"))
+    .orderBy("athletes.id")
+    .limit(ATHLETE_BATCH_SIZE);
+  const { rows } = await database
+    .selectNoFrom(aggregateRows(query).as("rows"))
+    .executeTakeFirstOrThrow();
+  return rows;
+}
 
 async function loadAthletes(database: Database): Promise<DirectoryRecord[]> {
   const athletes: DirectoryRecord[] = [];
   for (;;) {
-    const rows = await database
-      .selectFrom("athletes")
-      .selectAll()
-      .where("id", ">", Number(athletes.at(-1)?.id ?? 0))
-      .where("id", "not in", database.selectFrom("hidden_athletes").select("athlete_id"))
-      .orderBy("id")
-      .limit(ATHLETE_BATCH_SIZE)
-      .execute();
-    for (const row of rows) {
-      athletes.push({
-        id: String(row.id),
-        name: row.name,
-        gender: row.gender,
-        clubId: row.club_id,
-        state: row.state,
-        category: row.category,
-        rating: row.rating,
-        active: row.active,
-        updatedAt: row.updated_at.toISOString(),
-        weeklyChange: row.weekly_change,
-        form: row.form,
-        lastPlayedOn: row.last_played_on,
-      });
-    }
-    if (rows.length < ATHLETE_BATCH_SIZE) return athletes;
+    const batch = await loadAthleteBatch(database, Number(athletes.at(-1)?.id ?? 0));
+    athletes.push(...batch);
+    if (batch.length < ATHLETE_BATCH_SIZE) return athletes;
   }
 }
 
@@ -116,7 +123,7 @@ export async function loadDataset(database: Database): Promise<Dataset> {
     hiddenAthleteIds: new Set(hiddenAthletes.map((row) => row.athlete_id)),
     competitionsById: new Map(competitions.map((competition) => [competition.id, competition])),
     responseCache: createResponseCache(),
-    rowJsonById: new Map(),
+    rowJsonById: createRowJsonCache(),
     getDirectoryBody: createDirectoryEncoder(payload),
   };
 }

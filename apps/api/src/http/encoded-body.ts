@@ -16,7 +16,7 @@ export interface EncodedBody {
 }
 
 export const FAST_COMPRESSION = 1;
-export const HIGH_COMPRESSION = 9;
+export const HIGH_COMPRESSION = 6;
 
 const MIN_COMPRESSED_BYTES = 1024;
 // Below this size, dispatching to the thread pool costs more than compressing.

@@ -33,8 +33,8 @@ export function sendCachedJson<Body>(
 ): Promise<JsonResponse<Body>> {
   const encoding = negotiateEncoding(context);
   return context.get("store").readDataset(async (dataset) => {
-    const json = serializeBody(await createBody(dataset), dataset);
-    const body = await encodeBody(Buffer.from(json), encoding, FAST_COMPRESSION);
+    const content = Buffer.from(serializeBody(await createBody(dataset), dataset));
+    const body = await encodeBody(content, encoding, FAST_COMPRESSION);
     dataset.responseCache.set(createCacheKey(context.req.url, encoding), body);
     return sendEncodedJson(context, body);
   });
