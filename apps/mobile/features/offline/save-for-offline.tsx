@@ -6,6 +6,7 @@ import {
   ProgressBar,
   showToast,
   Text,
+  Touchable,
   XStack,
   YStack,
 } from "@set-a-set/ui";
@@ -62,11 +63,26 @@ export function SaveForOffline({ athleteIds }: { athleteIds: readonly string[] }
   }
 
   return (
-    <Button
-      variant="plain"
-      icon={Download}
-      label={t("download.start")}
+    <Touchable
+      flexDirection="row"
+      alignItems="center"
+      gap="$2"
+      flexShrink={1}
+      paddingHorizontal="$1"
+      borderRadius="$3"
       onPress={() => void saveHistories()}
-    />
+    >
+      <Icon icon={Download} color="accent" size={18} />
+      <YStack flexShrink={1}>
+        <Text strong color="$accent">
+          {t("download.start")}
+        </Text>
+        {savedCount > 0 && (
+          <Text variant="caption" muted>
+            {t("download.partial", { savedCount, totalCount: athleteIds.length })}
+          </Text>
+        )}
+      </YStack>
+    </Touchable>
   );
 }
