@@ -1,7 +1,9 @@
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
-import { describe, expect, test } from "vitest";
+import { getRequestListener } from "@hono/node-server";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { createApp } from "./app";
 import { PollingStore } from "./data/polling-store";
+import { listen } from "./http/listen";
 import { createRouter } from "./http/router";
 import { createLogger } from "./logger";
 import { JOAO } from "./test/sample-data";
@@ -107,9 +109,12 @@ test("an unexpected error gives a 500 whose cause is only in the log", async () 
     throw new Error("failure in /srv/private");
   });
   const store = new PollingStore(api.database, logger);
-  const app = createApp(routes, { store, logger, clock: () => new Date(), rateLimitPerMinute: 0 });
+  const app = createApp(routes, { store, logger, clock: () => new Date() });
 
-  const response = await app.request("/api/broken");
+  const { port, close } = await listen(getRequestListener(app.fetch), 0, "127.0.0.1");
+  onTestFinished(close);
+
+  const response = await fetch(`http://127.0.0.1:${port}/api/broken`);
   expect(response.status).toBe(500);
   expect(await response.json()).toEqual({
     error: { code: "internal_error", message: "Internal server error" },

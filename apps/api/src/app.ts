@@ -11,6 +11,7 @@ import { DEFAULT_RATE_LIMIT_PER_MINUTE, limitRate } from "./middleware/rate-limi
 import { rejectWrites } from "./middleware/read-only";
 import { logRequests } from "./middleware/request-log";
 import { setSecurityHeaders } from "./middleware/security-headers";
+import { limitUnsentBytes } from "./middleware/unsent-bytes";
 import { serveWebApp } from "./web/serve-web-app";
 import type { WebApp } from "./web/web-app";
 
@@ -57,7 +58,7 @@ export function createApp(routes: OpenAPIHono<ApiEnv>, options: AppOptions): Hon
   app.use(setSecurityHeaders(webApp?.inlineScriptHashes ?? []));
   if (rateLimitPerMinute > 0) app.use(limitRate({ rateLimitPerMinute, trustedProxies, clock }));
   app.use(rejectWrites);
-  app.use("/api/*", serveCachedResponses(store));
+  app.use("/api/*", limitUnsentBytes("/api/directory"), serveCachedResponses(store));
   app.use((context, next) => {
     context.set("store", store);
     return next();

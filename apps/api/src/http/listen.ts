@@ -8,6 +8,7 @@ export interface HttpServer {
   close: () => Promise<void>;
 }
 
+const MAX_CONNECTIONS = 10_000;
 const REQUEST_TIMEOUT_MS = 15_000;
 // Longer than a proxy's usual 60 s, so that the proxy never reuses a socket that is closing.
 const IDLE_TIMEOUT_MS = 65_000;
@@ -26,6 +27,7 @@ export async function listen(
       void handleRequest(request, response);
     },
   );
+  server.maxConnections = MAX_CONNECTIONS;
   server.setTimeout(IDLE_TIMEOUT_MS);
   await once(server.listen(port, host), "listening");
 
