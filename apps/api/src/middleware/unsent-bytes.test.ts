@@ -5,7 +5,7 @@ import { listen } from "../http/listen";
 import { limitUnsentBytes, MAX_UNSENT_BYTES } from "./unsent-bytes";
 
 // Larger than the sockets' buffers, and two of them exceed the limit.
-const BODY = new Uint8Array(MAX_UNSENT_BYTES - 1);
+const BODY = new Uint8Array(MAX_UNSENT_BYTES * 0.75);
 
 /** Requests `path` twice before reading either body, and returns which bodies arrive whole. */
 async function readTwoStalledResponses(path: string) {
