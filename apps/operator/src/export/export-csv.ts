@@ -1,6 +1,7 @@
 import { createWriteStream } from "node:fs";
 import { mkdir, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
+import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import type { Database } from "@set-a-set/database";
 import { stringify } from "csv-stringify/sync";
@@ -10,23 +11,34 @@ import { EXPORT_FILES, type ExportFile } from "./export-queries";
 
 const FETCH_SIZE = sql.lit(2000);
 
-async function* generateCsv(transaction: Database, file: ExportFile): AsyncGenerator<string> {
-  const columns = Object.keys(file.columns);
+/** Every cursor is read to its end, so the planner should not favour a fast first row. */
+const CONFIGURE_TRANSACTION = sql`set local cursor_tuple_fraction = 1; set local work_mem = '64MB'`;
+
+async function* fetchBatches(transaction: Database, file: ExportFile): AsyncGenerator<unknown[]> {
   const selections = Object.entries(file.columns).map(
     ([column, expression]) => sql`${expression} as ${sql.id(column)}`,
   );
-  // Excel reads a file as UTF-8 only if it starts with a byte order mark.
-  yield stringify([columns], { bom: true });
   await sql`
     declare export_rows no scroll cursor for select ${sql.join(selections)} ${file.source}
   `.execute(transaction);
   for (;;) {
     const { rows } = await sql`fetch ${FETCH_SIZE} from export_rows`.execute(transaction);
     if (rows.length === 0) break;
+    yield rows;
+  }
+  await sql`close export_rows`.execute(transaction);
+}
+
+async function* generateCsv(transaction: Database, file: ExportFile): AsyncGenerator<string> {
+  const columns = Object.keys(file.columns);
+  // Excel reads a file as UTF-8 only if it starts with a byte order mark.
+  yield stringify([columns], { bom: true });
+  // The stream reads ahead, so PostgreSQL prepares one batch while the previous one is written.
+  const batches: AsyncIterable<unknown[]> = Readable.from(fetchBatches(transaction, file));
+  for await (const rows of batches) {
     // A Brazilian spreadsheet splits at semicolons, so text that has one is quoted too.
     yield stringify(rows, { columns, cast: { string: escapeCell }, quoted_match: ";" });
   }
-  await sql`close export_rows`.execute(transaction);
 }
 
 /**
@@ -50,9 +62,7 @@ export async function exportCsv(
       .transaction()
       .setIsolationLevel("repeatable read")
       .execute(async (transaction) => {
-        await sql`set local cursor_tuple_fraction = 1; set local work_mem = '64MB'`.execute(
-          transaction,
-        );
+        await CONFIGURE_TRANSACTION.execute(transaction);
         for (const { file, temporaryPath } of outputs) {
           await pipeline(generateCsv(transaction, file), createWriteStream(temporaryPath), {
             signal,
