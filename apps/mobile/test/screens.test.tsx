@@ -60,6 +60,22 @@ test("the star follows an athlete", async () => {
   expect(await screen.findByRole("button", { name: "Unfollow" })).toBeOnTheScreen();
 });
 
+test("Home leads with the athlete marked as me", async () => {
+  await renderApp("/athletes/1");
+  await pressElement("button", "This is me");
+  await pressElement("button", "Back");
+  expect(await screen.findByText(/#1 nationally/)).toBeOnTheScreen();
+});
+
+test("the group sheet shows the card of a picked opponent", async () => {
+  await renderApp("/group-sheet");
+  await createUser().type(await screen.findByLabelText("Your name"), CHAMPION.name);
+  await pressElement("button", new RegExp(CHAMPION.name));
+  await createUser().type(await screen.findByLabelText("Add an opponent"), "avila");
+  await pressElement("button", /D'Ávila/);
+  expect(await screen.findByRole("link", { name: "Your meetings" })).toHaveTextContent(/1–0/);
+});
+
 test("the graph draws its line once it has a width", async () => {
   await renderApp("/athletes/1");
   const graph = await screen.findByTestId("rating-graph");
