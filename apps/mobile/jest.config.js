@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   "victory",
   "d3-",
   "internmap",
+  "csv-stringify",
 ];
 
 module.exports = {

@@ -1,8 +1,9 @@
 import { expect, test } from "./support/fixtures";
 import { NAMED_ATHLETES } from "./support/named-athletes";
 import { PROFILE_ATHLETES } from "./support/profile-athletes";
+import { openWithRecords } from "./support/user-records";
 
-const { twelveMatches, noMatches } = NAMED_ATHLETES;
+const { twelveMatches, frequentOpponent, noMatches } = NAMED_ATHLETES;
 
 test("acceptance 5: 9 wins and 3 losses, one of them a walkover, show 81.8 %", async ({ page }) => {
   await page.goto(`/athletes/${twelveMatches.id}`);
@@ -44,6 +45,19 @@ test("the Ranking Absoluto is shown under its own name", async ({ page }) => {
 
   await expect(page.getByRole("heading", { name: "Ranking Absoluto" })).toBeVisible();
   await expect(page.getByRole("link", { name: /^Absoluto E/ })).toContainText("#1");
+});
+
+test("the directory's facts and my record show while the history is still loading", async ({
+  page,
+}) => {
+  await page.route(`**/api/athletes/${twelveMatches.id}/history`, () => undefined);
+
+  await openWithRecords(page, `/athletes/${twelveMatches.id}`, { me: frequentOpponent });
+
+  await expect(page.getByRole("heading", { name: twelveMatches.name })).toBeVisible();
+  await expect(page.getByText("8–2", { exact: true })).toBeVisible();
+  await expect(page.getByRole("link", { name: /Your record/ })).toContainText("2–5");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
 });
 
 test("a withdrawn athlete's follow can still be removed", async ({ page, backend }) => {

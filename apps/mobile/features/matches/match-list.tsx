@@ -1,8 +1,8 @@
 import {
   countRecord,
   filterMatches,
-  orientMatches,
   listSeasons,
+  orientMatches,
   selectMatches,
   summarizeCompetitions,
   type AthleteHistory,

@@ -19,8 +19,8 @@ import { useAthleteParams } from "./use-athlete-params";
 import { useAthleteProfile } from "./use-athlete-profile";
 import { useRecordedAthlete } from "./use-recorded-athlete";
 
-const HEADER_HEIGHT = 208;
-const HISTORY_HEIGHTS = [136, 66, 400];
+const DIRECTORY_HEIGHTS = [212, 136];
+const HISTORY_HEIGHTS = [66, 440];
 
 function UserRecords({ athlete }: { athlete: NamedAthlete }): ReactNode {
   const { t } = useTranslation("profile");
@@ -44,8 +44,7 @@ export function ProfileScreen(): ReactNode {
   const recordedAthlete = useRecordedAthlete(id);
   // The user's records stay editable when the athlete is withdrawn or cannot be loaded.
   const subject = athlete ?? recordedAthlete;
-  const isUnreachable = history.status === "offline" || history.status === "failed";
-  const skeletonHeights = athlete ? HISTORY_HEIGHTS : [HEADER_HEIGHT, ...HISTORY_HEIGHTS];
+  const skeletonHeights = athlete ? HISTORY_HEIGHTS : [...DIRECTORY_HEIGHTS, ...HISTORY_HEIGHTS];
 
   return (
     <Screen
@@ -62,7 +61,7 @@ export function ProfileScreen(): ReactNode {
         <YStack gap="$2">
           {athlete && <ProfileHeader athlete={athlete} />}
           <Deferred>
-            {athlete && isUnreachable && (
+            {athlete && history.status !== "ready" && (
               <>
                 <RecordCard recent={parseForm(athlete.form)} />
                 <MyRecordCard athlete={athlete} />

@@ -43,6 +43,11 @@ export function RecordCard({ recent, career }: RecordCardProps): ReactNode {
   return (
     <Card>
       <XStack flexWrap="wrap" gap="$3">
+        <Figure
+          label={t("recent")}
+          value={formatRecord(recent)}
+          detail={t(hasResults ? "newestFirst" : "noResults")}
+        />
         {career && (
           <Figure
             label={t("winRate")}
@@ -50,11 +55,6 @@ export function RecordCard({ recent, career }: RecordCardProps): ReactNode {
             detail={getRecordLabel(career)}
           />
         )}
-        <Figure
-          label={t("recent")}
-          value={formatRecord(recent)}
-          detail={t(hasResults ? "newestFirst" : "noResults")}
-        />
       </XStack>
       <FormStrip results={recent.results} />
     </Card>

@@ -1,5 +1,12 @@
-import { addCalendarDays, countDaysBetween, toCalendarDay, toLocalDate } from "@set-a-set/domain";
-import type { CalendarDay, RatingBand, RatingSnapshot } from "@set-a-set/domain";
+import {
+  addCalendarDays,
+  countDaysBetween,
+  toCalendarDay,
+  toLocalDate,
+  type CalendarDay,
+  type RatingBand,
+  type RatingSnapshot,
+} from "@set-a-set/domain";
 import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
 
 export const GRAPH_HEIGHT = 196;

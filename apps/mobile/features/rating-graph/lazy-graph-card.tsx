@@ -10,7 +10,7 @@ import type { GraphCardProps } from "./graph-card";
 const PRELOAD_DELAY_MS = 1000;
 const SKELETON = <CardsSkeleton heights={[400]} />;
 
-// `React.lazy` caches a failed download for good, which would leave Retry with nothing to do.
+// `React.lazy` caches a rejected import permanently, so Retry could not load the chunk again.
 const useGraphChunk = create<Resource<ComponentType<GraphCardProps>>>(() => ({
   status: "loading",
   refresh: loadGraphChunk,
@@ -41,7 +41,7 @@ export function LazyGraphCard(props: GraphCardProps): ReactNode {
   );
 }
 
-/** Loads the chunk once the first screen has its data, so that graphs outlast the connection. */
+/** Loads the chunk once the first screen has its data, so that graphs also open offline. */
 export function GraphPreloader(): ReactNode {
   const isIdle = useIsFetching() === 0;
   useEffect(() => {
