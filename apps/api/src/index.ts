@@ -1,3 +1,2 @@
 // The app type-checks through this file. The running server is exported as `@set-a-set/api/server`.
 export type { ApiRoutes } from "./api-routes";
-export type { ErrorBody } from "./http/api-error";
