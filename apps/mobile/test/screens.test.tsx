@@ -7,7 +7,8 @@ import { renderApp } from "./render-app";
 // Timers are fake; the limit only has to exceed the delay before the directory download.
 configure({ asyncUtilTimeout: 20_000 });
 
-const createUser = () => userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+const createUser = () =>
+  userEvent.setup({ advanceTimers: (delayMs) => jest.advanceTimersByTime(delayMs) });
 
 async function pressElement(role: "button" | "link" | "radio", name: string | RegExp) {
   await createUser().press(await screen.findByRole(role, { name }));
