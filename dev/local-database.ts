@@ -53,3 +53,7 @@ export async function dropDatabase(databaseName: string): Promise<void> {
     sql`drop database if exists ${sql.id(databaseName)} with (force)`.execute(server),
   );
 }
+
+export function checkDatabaseServer(): Promise<void> {
+  return runOnServer(() => Promise.resolve());
+}
