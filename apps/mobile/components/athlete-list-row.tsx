@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { joinDetails } from "@/lib/language/formatters";
 import { useMe } from "@/lib/records";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 import { NoteMark } from "./note-mark";
 import { RouteLink } from "./route-link";
 
@@ -74,5 +75,5 @@ export function AthleteListRow({
       </YStack>
     </ListRow>
   );
-  return onPress ? row : <RouteLink href={`/athletes/${athlete.id}`}>{row}</RouteLink>;
+  return onPress ? row : <RouteLink href={getAthleteHref(athlete.id)}>{row}</RouteLink>;
 }

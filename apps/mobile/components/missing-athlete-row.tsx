@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDisplayName } from "@/lib/athletes/use-display-name";
 import type { NamedAthlete } from "@/lib/records";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 import { NoteMark } from "./note-mark";
 import { RouteLink } from "./route-link";
 
@@ -28,7 +29,7 @@ export function MissingAthleteRow({ athlete, status, action }: MissingAthleteRow
   const name = useDisplayName(athlete);
   return (
     <StaticRow paddingRight={action ? "$1" : "$4"}>
-      <RouteLink href={`/athletes/${athlete.id}`}>
+      <RouteLink href={getAthleteHref(athlete.id)}>
         <Touchable flex={1} gap="$0.5">
           <Text strong>{name}</Text>
           <Text variant="caption" muted>

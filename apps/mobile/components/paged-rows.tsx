@@ -8,12 +8,17 @@ interface PagedRowsProps<Item> {
   items: readonly Item[];
   /** Returns a keyed row. */
   renderRow: (item: Item) => ReactNode;
+  initialRowCount?: number;
 }
 
 /** Rows that grow a page at a time, for a `RowsCard` inside a scrolling screen. */
-export function PagedRows<Item>({ items, renderRow }: PagedRowsProps<Item>): ReactNode {
+export function PagedRows<Item>({
+  items,
+  renderRow,
+  initialRowCount = PAGE_SIZE,
+}: PagedRowsProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [rowCount, setRowCount] = useState(initialRowCount);
   return (
     <>
       {items.slice(0, rowCount).map(renderRow)}

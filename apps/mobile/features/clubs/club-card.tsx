@@ -3,8 +3,8 @@ import { TableCard, Text, Touchable, XStack, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getRankingHref } from "@/features/ranking/ranking-params";
 import { joinDetails } from "@/lib/language/formatters";
+import { getRankingHref } from "@/lib/routing/hrefs";
 
 function Figure({ value, label }: { value: string; label: string }): ReactNode {
   return (

@@ -8,11 +8,11 @@ import { useTranslation } from "react-i18next";
 import { ResourceView } from "@/components/resource-view";
 import { RouteLink } from "@/components/route-link";
 import { SectionList } from "@/components/section-list";
-import { getCompetitionHref } from "@/features/competitions/competition-href";
-import { Scoreboard } from "@/features/competitions/scoreboard";
-import { usePhaseLabel } from "@/features/matches/use-phase-label";
+import { MatchCard } from "@/features/competitions/match-card";
+import { useMatchLabels } from "@/features/matches/use-match-labels";
 import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getCompetitionHref } from "@/lib/routing/hrefs";
 
 function CompetitionLink({ id, name }: Match["competition"]): ReactNode {
   return (
@@ -37,7 +37,7 @@ interface ClubResultsProps {
 export function ClubResults({ athletes, results, header }: ClubResultsProps): ReactNode {
   const { t } = useTranslation(["clubs", "matches"]);
   const { formatDay } = useFormatters();
-  const getPhaseLabel = usePhaseLabel();
+  const { getPhaseLabel } = useMatchLabels();
   const memberIds = useMemo(() => new Set(athletes.map(({ id }) => id)), [athletes]);
   const matchesByCompetition = groupBy(results.data?.matches ?? [], (match) => match.competitionId);
 
@@ -67,7 +67,7 @@ export function ClubResults({ athletes, results, header }: ClubResultsProps): Re
         header: <CompetitionLink {...rows[0].competition} />,
       }))}
       renderRow={(match) => (
-        <Scoreboard
+        <MatchCard
           match={match}
           markedIds={memberIds}
           caption={joinDetails(

@@ -7,11 +7,11 @@ import { ChangeIndicator } from "@/components/change-indicator";
 import { SectionHeading, SectionList } from "@/components/section-list";
 import { MAX_OFFLINE_ATHLETE_COUNT, SaveForOffline } from "@/features/offline/save-for-offline";
 import { NoFilterResults } from "@/features/ranking/empty-list";
-import type { ListParams } from "@/features/ranking/list-params";
 import { getPlayedSince, RecentPlayFilter } from "@/features/ranking/recent-play";
 import { DivisionFilters, type DivisionFilter } from "@/features/search/division-filters";
 import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
+import type { ListParams } from "@/lib/routing/list-params";
 
 type RosterFilter = DivisionFilter & Partial<Pick<ListParams, "played">>;
 

@@ -7,10 +7,9 @@ import * as v from "valibot";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { ShareButton } from "@/features/share/share-button";
-import { createHref } from "@/lib/routing/create-href";
+import { getClubHref } from "@/lib/routing/hrefs";
 import { useRouteParams } from "@/lib/routing/use-route-params";
 import { ClubCard } from "./club-card";
-import { getClubHref } from "./club-href";
 import { ClubMovers } from "./club-movers";
 import { ClubResults } from "./club-results";
 import { ClubRoster } from "./club-roster";
@@ -53,11 +52,7 @@ export function ClubScreen(): ReactNode {
     <Screen
       title={t("title")}
       pageTitle={name}
-      actions={
-        name !== undefined && (
-          <ShareButton title={name} path={createHref(getClubHref(id), { view })} />
-        )
-      }
+      actions={name !== undefined && <ShareButton title={name} path={getClubHref(id, view)} />}
     >
       <ResourceView
         resource={profile}

@@ -8,8 +8,9 @@ import { SearchBox } from "@/components/search-box";
 import { useSearchText } from "@/features/search/use-search-text";
 import { useAthleteLookups } from "@/lib/athletes/use-athlete-lookups";
 import { useFollows } from "@/lib/records";
+import { parseComparedIds } from "@/lib/routing/compare-params";
+import { getCompareHref } from "@/lib/routing/hrefs";
 import { DivisionCandidates, FollowCandidates, SearchCandidates } from "./candidate-sources";
-import { getCompareHref, parseComparedIds } from "./compare-route";
 import { SelectionBar } from "./selection-bar";
 
 const SOURCES = ["follows", "division"] as const;

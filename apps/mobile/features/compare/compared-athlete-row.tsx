@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { NoteMark } from "@/components/note-mark";
 import { RouteLink } from "@/components/route-link";
 import { joinDetails } from "@/lib/language/formatters";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 import { OrdinalBadge } from "./ordinal-badge";
 import type { ComparedAthlete } from "./use-compared-athletes";
 
@@ -19,7 +20,7 @@ export function ComparedAthleteRow({ column, action }: ComparedAthleteRowProps):
   const standing = active ? t("category.name", { category }) : t("athlete.inactive");
   return (
     <StaticRow paddingVertical={6} paddingLeft="$3" paddingRight={action ? "$1" : "$3"} gap={0}>
-      <RouteLink href={`/athletes/${id}`}>
+      <RouteLink href={getAthleteHref(id)}>
         <Touchable flex={1} flexDirection="row" alignItems="center" gap="$3">
           <OrdinalBadge column={column} />
           <YStack flex={1}>

@@ -4,7 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getCompetitionHref } from "./competition-href";
+import { getCompetitionHref } from "@/lib/routing/hrefs";
 import { EntrantLink } from "./entrant-link";
 
 interface CategoryCardProps {

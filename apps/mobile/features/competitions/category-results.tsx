@@ -10,14 +10,14 @@ import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { SectionHeading, SectionList } from "@/components/section-list";
-import { usePhaseLabel } from "@/features/matches/use-phase-label";
+import { useMatchLabels } from "@/features/matches/use-match-labels";
 import { useMe } from "@/lib/records";
 import { createOptionalParam } from "@/lib/routing/param-schemas";
 import { useRouteParams } from "@/lib/routing/use-route-params";
 import { CompetitionRow } from "./competition-row";
 import { GroupTable } from "./group-table";
+import { MatchCard } from "./match-card";
 import { Podium } from "./podium";
-import { Scoreboard } from "./scoreboard";
 
 const STAGE_VIEWS = ["knockout", "groups", "other"] as const;
 type StageView = (typeof STAGE_VIEWS)[number];
@@ -35,7 +35,7 @@ const VIEWS_BY_PHASE: Record<Phase["kind"], StageView> = {
 /** One category's podium, then its knockout rounds from the final down, or its groups. */
 export function CategoryResults({ competition, matches }: EventCategoryResults): ReactNode {
   const { t } = useTranslation("competitions");
-  const getPhaseLabel = usePhaseLabel();
+  const { getPhaseLabel } = useMatchLabels();
   const myId = useMe()?.athleteId;
   const markedIds = useMemo(() => new Set(myId ? [myId] : []), [myId]);
   const podium = useMemo(() => findPodium(matches), [matches]);
@@ -61,7 +61,7 @@ export function CategoryResults({ competition, matches }: EventCategoryResults):
   return (
     <SectionList
       sections={sections}
-      renderRow={(match) => <Scoreboard match={match} markedIds={markedIds} />}
+      renderRow={(match) => <MatchCard match={match} markedIds={markedIds} />}
       header={
         <>
           <RowsCard>

@@ -6,8 +6,8 @@ import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { ShareButton } from "@/features/share/share-button";
 import { joinDetails } from "@/lib/language/formatters";
+import { getCompetitionHref } from "@/lib/routing/hrefs";
 import { CategoryResults } from "./category-results";
-import { getCompetitionHref } from "./competition-href";
 
 interface CategoryScreenProps {
   competitionId: string;

@@ -3,7 +3,7 @@ import { Icon, ListRow, Text, YStack } from "@set-a-set/ui";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { RouteLink } from "@/components/route-link";
-import { getCompetitionHref } from "./competition-href";
+import { getCompetitionHref } from "@/lib/routing/hrefs";
 import { useCompetitionDetails } from "./use-competition-details";
 
 export function CompetitionRow({ competition }: { competition: Competition }): ReactNode {

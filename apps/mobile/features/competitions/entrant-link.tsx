@@ -3,6 +3,7 @@ import { MIN_TARGET_SIZE, Text, Touchable, View, type TextProps } from "@set-a-s
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 
 const FRAME = { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE, paddingVertical: 4 };
 
@@ -18,7 +19,7 @@ export function EntrantLink({ entrant, ...props }: TextProps & { entrant: Entran
     );
   }
   return (
-    <RouteLink href={`/athletes/${entrant.id}`}>
+    <RouteLink href={getAthleteHref(entrant.id)}>
       <Touchable {...FRAME} hoverStyle={{ opacity: 0.75 }}>
         {name}
       </Touchable>

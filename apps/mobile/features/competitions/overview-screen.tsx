@@ -10,8 +10,8 @@ import { ScreenList } from "@/components/screen-list";
 import { SearchBox } from "@/components/search-box";
 import { ShareButton } from "@/features/share/share-button";
 import { joinDetails } from "@/lib/language/formatters";
+import { getCompetitionHref } from "@/lib/routing/hrefs";
 import { CategoryCard } from "./category-card";
-import { getCompetitionHref } from "./competition-href";
 import { useCompetitionDetails } from "./use-competition-details";
 
 const MIN_SEARCHABLE_CATEGORY_COUNT = 6;

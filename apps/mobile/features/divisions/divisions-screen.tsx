@@ -1,30 +1,22 @@
-import { CATEGORIES, fitCategory, getCategories, getRatingBands } from "@set-a-set/domain";
+import { fitCategory, getCategories, getRatingBands } from "@set-a-set/domain";
 import { ChipScroller, LetterChips, ToggleChip } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import * as v from "valibot";
 import { GenderTabs, StateFilter } from "@/components/filters";
 import { Screen } from "@/components/screen";
 import { EmptyList, NoFilterResults } from "@/features/ranking/empty-list";
-import { listParamsSchema } from "@/features/ranking/list-params";
 import { getPlayedSince, RecentPlayFilter } from "@/features/ranking/recent-play";
 import { RisersList } from "@/features/ranking/risers-list";
 import { StandingsList } from "@/features/ranking/standings-list";
 import { ShareButton } from "@/features/share/share-button";
-import { createHref } from "@/lib/routing/create-href";
-import { createOptionalParam } from "@/lib/routing/param-schemas";
+import { getDivisionsHref } from "@/lib/routing/hrefs";
+import { divisionsParamsSchema } from "@/lib/routing/list-params";
 import { useRouteParams } from "@/lib/routing/use-route-params";
 import { SaveDivision } from "./save-division";
 
-const paramsSchema = v.object({
-  ...listParamsSchema.entries,
-  category: v.fallback(v.picklist(CATEGORIES), "A"),
-  view: createOptionalParam(v.literal("risers")),
-});
-
 export function DivisionsScreen(): ReactNode {
   const { t } = useTranslation(["ranking", "common"]);
-  const [params, setParams] = useRouteParams(paramsSchema);
+  const [params, setParams] = useRouteParams(divisionsParamsSchema);
   const { view, gender, state, played, row } = params;
   const category = fitCategory(gender, params.category);
   const filter = { gender, category, state, playedSince: getPlayedSince(played) };
@@ -70,10 +62,7 @@ export function DivisionsScreen(): ReactNode {
 
   const title = t("common:tabs.divisions");
   return (
-    <Screen
-      title={title}
-      actions={<ShareButton title={title} path={createHref("/divisions", params)} />}
-    >
+    <Screen title={title} actions={<ShareButton title={title} path={getDivisionsHref(params)} />}>
       {view === "risers" ? (
         <RisersList filter={filter} controls={controls} />
       ) : (

@@ -7,6 +7,7 @@ import { NoteMark } from "@/components/note-mark";
 import { RouteLink } from "@/components/route-link";
 import { WeeklyChange } from "@/components/weekly-change";
 import { joinDetails } from "@/lib/language/formatters";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 import { FollowButton } from "./follow-button";
 import type { FollowedAthlete } from "./use-followed-athletes";
 
@@ -14,7 +15,7 @@ const RatingCard = memo(function RatingCard({ athlete }: { athlete: AthleteRow }
   const { t } = useTranslation();
   const category = t("category.name", { category: athlete.category });
   return (
-    <RouteLink href={`/athletes/${athlete.id}`}>
+    <RouteLink href={getAthleteHref(athlete.id)}>
       <ListRow borderWidth={1} borderRadius="$3" backgroundColor="$surface">
         <YStack flex={1} gap="$0.5">
           <Text strong>{athlete.name}</Text>

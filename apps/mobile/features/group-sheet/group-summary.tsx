@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 import { formatSigned, joinDetails } from "@/lib/language/formatters";
 import { useGroupSheet } from "@/lib/records";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 
 const POINTS_COLUMN_WIDTH = 44;
 
@@ -98,7 +99,7 @@ export function GroupSummary({ me, opponents, onSelect }: GroupSummaryProps): Re
   }));
   return (
     <TableCard role="group" aria-label={t("label")} gap={0} paddingVertical={0}>
-      <RouteLink href={`/athletes/${me.id}`}>
+      <RouteLink href={getAthleteHref(me.id)}>
         <Touchable flexDirection="row" alignItems="center" gap="$3">
           <Text variant="heading" color="$onTable" flex={1}>
             {shortenPersonName(me.name)}

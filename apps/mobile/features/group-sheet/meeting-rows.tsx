@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 import { MatchRow } from "@/features/matches/match-row";
-import { getHeadToHeadHref } from "@/features/matchup/head-to-head-href";
 import { RecordBadge } from "@/features/matchup/record-badge";
 import { MissingHistoryRow } from "@/features/matchup/status-row";
 import type { Matchup } from "@/features/matchup/use-matchup";
+import { getHeadToHeadHref } from "@/lib/routing/hrefs";
 
 interface MeetingRowsProps {
   myId: string;

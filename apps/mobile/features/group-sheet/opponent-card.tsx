@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { FormStrip } from "@/components/form-strip";
 import { RouteLink } from "@/components/route-link";
 import { WeeklyChange } from "@/components/weekly-change";
-import { getClubHref } from "@/features/clubs/club-href";
 import { CommonOpponentsRow } from "@/features/matchup/common-opponents-row";
 import { EstimateRow } from "@/features/matchup/estimate-row";
 import { StatusRow } from "@/features/matchup/status-row";
@@ -14,6 +13,7 @@ import { NoteEditor } from "@/features/notes/note-editor";
 import { formatRecord, joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import { useGroupSheet } from "@/lib/records";
+import { getAthleteHref, getClubHref } from "@/lib/routing/hrefs";
 import { MeetingRows } from "./meeting-rows";
 
 function Affiliation({ athlete: { state, club } }: { athlete: AthleteRow }): ReactNode {
@@ -35,7 +35,7 @@ function OpponentHeader({ opponent, action }: Omit<OpponentCardProps, "me">): Re
   return (
     <YStack paddingLeft="$4" paddingBottom="$1" backgroundColor="$accentSoft">
       <XStack alignItems="flex-start" paddingRight="$1">
-        <RouteLink href={`/athletes/${opponent.id}`}>
+        <RouteLink href={getAthleteHref(opponent.id)}>
           <Touchable flex={1} paddingTop="$2">
             <Text variant="heading" role="heading" aria-level={2}>
               {opponent.name}

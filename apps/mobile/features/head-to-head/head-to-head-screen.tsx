@@ -7,12 +7,12 @@ import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { ScreenScroll } from "@/components/screen-scroll";
-import { getHeadToHeadHref } from "@/features/matchup/head-to-head-href";
 import { AthleteLink } from "@/features/profile/athlete-link";
 import { useAthleteParams } from "@/features/profile/use-athlete-params";
 import { useAthleteProfile } from "@/features/profile/use-athlete-profile";
 import { AthletePicker } from "@/features/search/athlete-picker";
 import { ShareButton } from "@/features/share/share-button";
+import { getHeadToHeadHref } from "@/lib/routing/hrefs";
 import { Meetings } from "./meetings";
 import { PastOpponents } from "./past-opponents";
 

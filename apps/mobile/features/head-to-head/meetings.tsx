@@ -16,6 +16,8 @@ import { RecentForm } from "./recent-form";
 import { Scoreboard, type ScoreboardSide } from "./scoreboard";
 
 const SKELETON_HEIGHTS = [200, 160, 160];
+/** Keeps the estimates and the graph near the top for two athletes who meet often. */
+const INITIAL_MEETING_COUNT = 5;
 
 interface MeetingsProps {
   athleteId: string;
@@ -71,6 +73,7 @@ export function Meetings({ athleteId, opponentId }: MeetingsProps): ReactNode {
           <RowsCard>
             <PagedRows
               items={meetings.matches}
+              initialRowCount={INITIAL_MEETING_COUNT}
               renderRow={(entry) => (
                 <MatchRow key={entry.match.id} entry={entry} subject="competition" />
               )}

@@ -11,9 +11,9 @@ import { useTranslation } from "react-i18next";
 import { NoteMark } from "@/components/note-mark";
 import { PagedRows } from "@/components/paged-rows";
 import { RouteLink } from "@/components/route-link";
-import { getHeadToHeadHref } from "@/features/matchup/head-to-head-href";
 import { RecordBadge } from "@/features/matchup/record-badge";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getHeadToHeadHref } from "@/lib/routing/hrefs";
 
 interface OpponentRowProps {
   athleteId: string;

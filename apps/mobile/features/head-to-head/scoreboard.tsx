@@ -7,6 +7,7 @@ import { RouteLink } from "@/components/route-link";
 import { useDisplayName } from "@/lib/athletes/use-display-name";
 import { formatRecord } from "@/lib/language/formatters";
 import type { NamedAthlete } from "@/lib/records";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 
 export interface ScoreboardSide extends NamedAthlete {
   /** Undefined when the athlete is known only from the other one's history. */
@@ -17,7 +18,7 @@ function SideLink({ side }: { side: ScoreboardSide }): ReactNode {
   const name = useDisplayName(side);
   const { row } = side;
   return (
-    <RouteLink href={`/athletes/${side.id}`}>
+    <RouteLink href={getAthleteHref(side.id)}>
       <Touchable flex={1} alignItems="center" justifyContent="space-between" gap="$1" padding="$3">
         <Text strong color="$onTable" textAlign="center" maxWidth="100%">
           {name}

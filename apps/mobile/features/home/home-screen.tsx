@@ -9,7 +9,6 @@ import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 import { Screen } from "@/components/screen";
 import { ScreenList } from "@/components/screen-list";
-import { getCompareHref, getComparePickerHref } from "@/features/compare/compare-route";
 import { FollowCard } from "@/features/follows/follow-card";
 import { FollowFilters } from "@/features/follows/follow-filters";
 import { NoFollows } from "@/features/follows/no-follows";
@@ -17,6 +16,7 @@ import { useFollowedAthletes, type FollowQuery } from "@/features/follows/use-fo
 import { GroupSheetLink } from "@/features/group-sheet/group-sheet-link";
 import { MyRatingCard } from "@/features/me/my-rating-card";
 import { useFollows, useMe } from "@/lib/records";
+import { getCompareHref, getComparePickerHref } from "@/lib/routing/hrefs";
 import { DataUpdated } from "./data-updated";
 import { WeekDigestSection } from "./week-digest-section";
 

@@ -4,16 +4,15 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getCompetitionHref } from "@/features/competitions/competition-href";
 import { formatSigned, joinDetails } from "@/lib/language/formatters";
+import { getCompetitionHref } from "@/lib/routing/hrefs";
 import { MedalMark } from "./medal-mark";
 import { getPointsColor } from "./points-color";
-import { usePhaseLabel } from "./use-phase-label";
-import { useRecordLabel } from "./use-record-label";
+import { useMatchLabels } from "./use-match-labels";
 
 function ParticipationResult({ eventCategory, lastPhase, medal }: Participation): ReactNode {
   const { t } = useTranslation("matches");
-  const getPhaseLabel = usePhaseLabel();
+  const { getPhaseLabel } = useMatchLabels();
   const label = joinDetails(medal ? t(`medal.${medal}`) : getPhaseLabel(lastPhase), eventCategory);
   if (label === "") return null;
   if (!medal) return <Text variant="small">{label}</Text>;
@@ -41,7 +40,7 @@ export const CompetitionHeader = memo(function CompetitionHeader({
   backgroundColor = "$subtle",
 }: CompetitionHeaderProps): ReactNode {
   const { t } = useTranslation("matches");
-  const getRecordLabel = useRecordLabel();
+  const { getRecordLabel } = useMatchLabels();
   const { competition, participations, netPoints } = summary;
   return (
     <RouteLink href={getCompetitionHref(competition.id, participations[0]?.eventCategory)}>

@@ -23,7 +23,7 @@ import { joinDetails } from "@/lib/language/formatters";
 import { CompetitionHeader } from "./competition-header";
 import { MatchRow } from "./match-row";
 import { SelectionSummary } from "./selection-summary";
-import { useRecordLabel } from "./use-record-label";
+import { useMatchLabels } from "./use-match-labels";
 
 const NO_SELECTION: Record<keyof MatchSelection, undefined> = {
   season: undefined,
@@ -66,7 +66,7 @@ interface MatchListProps {
 
 export function MatchList({ history, selection }: MatchListProps): ReactNode {
   const { t } = useTranslation("matches");
-  const getRecordLabel = useRecordLabel();
+  const { getRecordLabel } = useMatchLabels();
   const [competitionText, setCompetitionText] = useState("");
   const competition = useDeferredValue(competitionText);
   const { season, statistic, medal, opponent, week } = selection;

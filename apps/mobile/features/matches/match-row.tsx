@@ -1,13 +1,13 @@
-import { findScoreError, isCountedMatch, type AthleteMatch } from "@set-a-set/domain";
+import { isCountedMatch, type AthleteMatch } from "@set-a-set/domain";
 import { Badge, ListRow, StaticRow, Text, XStack, YStack, type BadgeTone } from "@set-a-set/ui";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getCompetitionHref } from "@/features/competitions/competition-href";
 import { formatScore, formatSigned, joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getAthleteHref, getCompetitionHref } from "@/lib/routing/hrefs";
 import { getPointsColor } from "./points-color";
-import { usePhaseLabel } from "./use-phase-label";
+import { useMatchLabels } from "./use-match-labels";
 
 interface MatchRowProps {
   entry: AthleteMatch;
@@ -42,7 +42,7 @@ export const MatchRow = memo(function MatchRow({
 }: MatchRowProps): ReactNode {
   const { t } = useTranslation(["matches", "common"]);
   const { formatDay } = useFormatters();
-  const getPhaseLabel = usePhaseLabel();
+  const { getPhaseLabel, getResultLabel, getFlagLabel } = useMatchLabels();
   const { match, athlete, opponent, result } = entry;
   const { title, href } =
     subject === "competition"
@@ -52,14 +52,14 @@ export const MatchRow = memo(function MatchRow({
         }
       : {
           title: opponent.name ?? t("common:athlete.unnamed"),
-          href: opponent.id === null ? null : `/athletes/${opponent.id}`,
+          href: opponent.id === null ? null : getAthleteHref(opponent.id),
         };
 
   const content = (
     <>
       <Badge
         role="img"
-        aria-label={result ? t(`common:result.name.${result}`) : t("row.noWinner")}
+        aria-label={getResultLabel(result)}
         tone={getResultTone(entry)}
         minWidth={28}
         paddingHorizontal={0}
@@ -71,7 +71,7 @@ export const MatchRow = memo(function MatchRow({
         {entry.sets.length > 0 && <SetScores entry={entry} />}
         {match.flagged && (
           <Text variant="caption" strong color="$warning">
-            {t(`row.flag.${findScoreError(match) ?? "invalid-set"}`)}
+            {getFlagLabel(match)}
           </Text>
         )}
         <Text variant="caption" muted>

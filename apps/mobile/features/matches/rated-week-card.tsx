@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { ChangeExplanationText } from "@/features/rating-graph/change-explanation-text";
 import { formatSigned } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
-import { useRecordLabel } from "./use-record-label";
+import { useMatchLabels } from "./use-match-labels";
 
 /** A week's rating change, above the matches that were rated in it. */
 export function RatedWeekCard({ week }: { week: RatedWeek }): ReactNode {
   const { t } = useTranslation("graph");
   const { formatDay } = useFormatters();
-  const getRecordLabel = useRecordLabel();
+  const { getRecordLabel } = useMatchLabels();
   const { rating, change } = week;
   return (
     <TableCard gap="$1">

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { PagedRows } from "@/components/paged-rows";
 import { RouteLink } from "@/components/route-link";
 import { formatRecord } from "@/lib/language/formatters";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 import { RecordBadge } from "./record-badge";
 import { MissingHistoryRow, StatusRow } from "./status-row";
 import type { Matchup } from "./use-matchup";
@@ -41,7 +42,7 @@ function OpponentRow({
     secondRecord: formatRecord(opponent.second),
   });
   return (
-    <RouteLink href={`/athletes/${opponent.id}`}>
+    <RouteLink href={getAthleteHref(opponent.id)}>
       <ListRow aria-label={label} paddingRight={ROW_END_PADDING}>
         <Text variant="small" flex={1}>
           {shortenPersonName(opponent.name)}

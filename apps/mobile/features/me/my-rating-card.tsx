@@ -20,6 +20,7 @@ import { useAthleteLookups } from "@/lib/athletes/use-athlete-lookups";
 import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import type { Me } from "@/lib/records";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 
 const SKELETON_HEIGHT = 200;
 
@@ -96,7 +97,7 @@ export function MyRatingCard({ me }: { me: Me }): ReactNode {
     );
   }
   return (
-    <RouteLink href={`/athletes/${me.athleteId}`}>
+    <RouteLink href={getAthleteHref(me.athleteId)}>
       <Touchable borderRadius="$3">
         <RatingSummary athlete={lookup.data} />
       </Touchable>

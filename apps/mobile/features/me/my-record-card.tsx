@@ -3,11 +3,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getHeadToHeadHref } from "@/features/matchup/head-to-head-href";
 import { useMatchup } from "@/features/matchup/use-matchup";
 import { formatRecord } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import { useMe } from "@/lib/records";
+import { getHeadToHeadHref } from "@/lib/routing/hrefs";
 
 function RecordLink({ myId, opponentId }: { myId: string; opponentId: string }): ReactNode {
   const { t } = useTranslation("me");

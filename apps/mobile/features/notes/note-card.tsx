@@ -9,6 +9,7 @@ import { useDisplayName } from "@/lib/athletes/use-display-name";
 import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import type { NamedAthlete, Note } from "@/lib/records";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 
 const PREVIEW_LINE_COUNT = 6;
 
@@ -29,7 +30,7 @@ export const NoteCard = memo(function NoteCard({ note, onEdit }: NoteCardProps):
       : joinDetails(row?.state, row?.club?.name);
   return (
     <RowsCard marginHorizontal="$4" marginVertical="$1">
-      <RouteLink href={`/athletes/${athlete.id}`}>
+      <RouteLink href={getAthleteHref(athlete.id)}>
         <ListRow>
           <YStack flex={1} gap="$0.5">
             <Text strong>{name}</Text>

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getRankingHref } from "@/lib/routing/hrefs";
 
 export function AbsoluteRankings({
   entries,
@@ -20,7 +21,7 @@ export function AbsoluteRankings({
         {entries.map(({ gender, division, position, points }) => (
           <RouteLink
             key={gender + division}
-            href={`/ranking?view=absolute&gender=${gender}&division=${division}`}
+            href={getRankingHref({ view: "absolute", gender, division })}
           >
             <ListRow>
               <YStack flex={1}>

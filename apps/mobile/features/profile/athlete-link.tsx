@@ -2,11 +2,12 @@ import type { AthleteRow } from "@set-a-set/domain";
 import { Avatar, Text, Touchable } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { RouteLink } from "@/components/route-link";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 
 /** Says whose screen this is, and opens their profile. */
 export function AthleteLink({ athlete }: { athlete: Pick<AthleteRow, "id" | "name"> }): ReactNode {
   return (
-    <RouteLink href={`/athletes/${athlete.id}`}>
+    <RouteLink href={getAthleteHref(athlete.id)}>
       <Touchable
         flexDirection="row"
         alignItems="center"

@@ -5,9 +5,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChangeIndicator } from "@/components/change-indicator";
 import { RouteLink } from "@/components/route-link";
-import { getClubHref } from "@/features/clubs/club-href";
 import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getClubHref } from "@/lib/routing/hrefs";
 
 function ClubLink({ club }: { club: Club }): ReactNode {
   return (

@@ -5,19 +5,20 @@ import Swords from "lucide-react-native/icons/swords";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
+import { getHeadToHeadHref, getMatchesHref, getStatisticsHref } from "@/lib/routing/hrefs";
 
 const LINKS = [
-  { route: "matches", icon: ListOrdered },
-  { route: "head-to-head", icon: Swords },
-  { route: "stats", icon: ChartColumn },
+  { name: "matches", icon: ListOrdered, getHref: getMatchesHref },
+  { name: "head-to-head", icon: Swords, getHref: getHeadToHeadHref },
+  { name: "stats", icon: ChartColumn, getHref: getStatisticsHref },
 ] as const;
 
 export function ProfileLinks({ athleteId }: { athleteId: string }): ReactNode {
   const { t } = useTranslation("profile");
   return (
     <XStack flexWrap="wrap" gap="$2">
-      {LINKS.map(({ route, icon }) => (
-        <RouteLink key={route} href={`/athletes/${athleteId}/${route}`}>
+      {LINKS.map(({ name, icon, getHref }) => (
+        <RouteLink key={name} href={getHref(athleteId)}>
           <Touchable
             flexGrow={1}
             alignItems="center"
@@ -30,7 +31,7 @@ export function ProfileLinks({ athleteId }: { athleteId: string }): ReactNode {
           >
             <Icon icon={icon} color="accent" />
             <Text variant="small" strong color="$accent" textAlign="center">
-              {t(`links.${route}`)}
+              {t(`links.${name}`)}
             </Text>
           </Touchable>
         </RouteLink>

@@ -12,6 +12,7 @@ import { MyRecordCard } from "@/features/me/my-record-card";
 import { NoteEditor } from "@/features/notes/note-editor";
 import { ShareButton } from "@/features/share/share-button";
 import type { NamedAthlete } from "@/lib/records";
+import { getAthleteHref } from "@/lib/routing/hrefs";
 import { ProfileHeader } from "./profile-header";
 import { ProfileHistory } from "./profile-history";
 import { RecordCard } from "./record-card";
@@ -52,7 +53,7 @@ export function ProfileScreen(): ReactNode {
       pageTitle={athlete?.name}
       actions={
         <>
-          {athlete && <ShareButton path={`/athletes/${athlete.id}`} title={athlete.name} />}
+          {athlete && <ShareButton path={getAthleteHref(athlete.id)} title={athlete.name} />}
           {subject && <FollowButton athlete={subject} />}
         </>
       }

@@ -3,7 +3,7 @@ import { Card, Text, XStack, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormStrip } from "@/components/form-strip";
-import { useRecordLabel } from "@/features/matches/use-record-label";
+import { useMatchLabels } from "@/features/matches/use-match-labels";
 import { formatRecord } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 
@@ -38,7 +38,7 @@ interface RecordCardProps {
 export function RecordCard({ recent, career }: RecordCardProps): ReactNode {
   const { t } = useTranslation("profile");
   const { formatPercent } = useFormatters();
-  const getRecordLabel = useRecordLabel();
+  const { getRecordLabel } = useMatchLabels();
   const hasResults = recent.results.length > 0;
   return (
     <Card>

@@ -1,13 +1,15 @@
 import { isStatisticName, MEDALS, type MatchSelection } from "@set-a-set/domain";
 import * as v from "valibot";
-import { createOptionalParam, integerParamSchema } from "@/lib/routing/param-schemas";
+import {
+  athleteIdParamSchema,
+  createOptionalParam,
+  integerParamSchema,
+} from "@/lib/routing/param-schemas";
 import { useRouteParams } from "@/lib/routing/use-route-params";
 
-const athleteIdSchema = v.pipe(v.string(), v.digits(), v.maxLength(20));
-
 const paramsSchema = v.object({
-  id: createOptionalParam(athleteIdSchema),
-  opponent: createOptionalParam(athleteIdSchema),
+  id: createOptionalParam(athleteIdParamSchema),
+  opponent: createOptionalParam(athleteIdParamSchema),
   season: createOptionalParam(integerParamSchema),
   week: createOptionalParam(v.pipe(v.string(), v.isoDate())),
   statistic: createOptionalParam(v.pipe(v.string(), v.guard(isStatisticName))),

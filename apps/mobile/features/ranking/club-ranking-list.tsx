@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { ResourceView } from "@/components/resource-view";
 import { RouteLink } from "@/components/route-link";
 import { ScreenList } from "@/components/screen-list";
-import { getClubHref } from "@/features/clubs/club-href";
 import { joinDetails } from "@/lib/language/formatters";
+import { getClubHref } from "@/lib/routing/hrefs";
 import { ListHeader } from "./list-header";
 
 function ClubStandingRow({ club, athleteCount, meanRating, position }: ClubStanding): ReactNode {

@@ -6,16 +6,12 @@ import { GenderTabs, StateFilter } from "@/components/filters";
 import { Screen } from "@/components/screen";
 import { CompetitionsLink } from "@/features/competitions/competitions-link";
 import { ShareButton } from "@/features/share/share-button";
+import { getRankingHref } from "@/lib/routing/hrefs";
+import { RANKING_VIEWS, rankingParamsSchema, type RankingParams } from "@/lib/routing/list-params";
 import { useRouteParams } from "@/lib/routing/use-route-params";
 import { AbsoluteList } from "./absolute-list";
 import { ClubRankingList } from "./club-ranking-list";
 import { EmptyList, NoFilterResults } from "./empty-list";
-import {
-  getRankingHref,
-  RANKING_VIEWS,
-  rankingParamsSchema,
-  type RankingParams,
-} from "./ranking-params";
 import { getPlayedSince, RecentPlayFilter } from "./recent-play";
 import { RisersList } from "./risers-list";
 import { StandingsList } from "./standings-list";

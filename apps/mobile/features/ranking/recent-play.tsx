@@ -2,7 +2,7 @@ import { getRecentPlayStart, toCalendarDay, type CalendarDay } from "@set-a-set/
 import { ToggleChip } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { ListParams } from "./list-params";
+import type { ListParams } from "@/lib/routing/list-params";
 
 type PlayedParam = ListParams["played"];
 

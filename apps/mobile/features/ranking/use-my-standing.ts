@@ -1,7 +1,7 @@
 import { useAthlete, useStandingLocation, type StandingsFilter } from "@set-a-set/api-client";
 import { adaptFilter, matchesFilter, type Category } from "@set-a-set/domain";
 import { useMe } from "@/lib/records";
-import type { ListParams } from "./list-params";
+import type { ListParams } from "@/lib/routing/list-params";
 
 /** The link parameters that a jump changes. */
 export type JumpTarget = Partial<ListParams & { category: Category }>;

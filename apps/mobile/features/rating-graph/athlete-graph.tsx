@@ -13,6 +13,7 @@ import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getRatedWeeksHref } from "@/lib/routing/hrefs";
 import { ChangeExplanationText } from "./change-explanation-text";
 import { listBandsInRange, listGraphWeeks, type Series } from "./graph-layout";
 import { Plot, type PlotMarker } from "./plot";
@@ -83,7 +84,7 @@ export function AthleteGraph({ history, seriesList }: AthleteGraphProps): ReactN
       </XStack>
       <ChangeExplanationText week={week} minHeight={36} />
       <Divider />
-      <RouteLink href={`/athletes/${id}/ratings`}>
+      <RouteLink href={getRatedWeeksHref(id)}>
         <Button variant="plain" icon={List} label={t("list.title")} marginVertical={-8} />
       </RouteLink>
     </>

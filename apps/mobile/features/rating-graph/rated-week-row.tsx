@@ -4,10 +4,10 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChangeIndicator } from "@/components/change-indicator";
 import { RouteLink } from "@/components/route-link";
-import { getMatchesHref } from "@/features/matches/matches-href";
-import { useRecordLabel } from "@/features/matches/use-record-label";
+import { useMatchLabels } from "@/features/matches/use-match-labels";
 import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getMatchesHref } from "@/lib/routing/hrefs";
 import { ChangeExplanationText } from "./change-explanation-text";
 
 export const RatedWeekRow = memo(function RatedWeekRow({
@@ -19,7 +19,7 @@ export const RatedWeekRow = memo(function RatedWeekRow({
 }): ReactNode {
   const { t } = useTranslation("graph");
   const { formatDay } = useFormatters();
-  const getRecordLabel = useRecordLabel();
+  const { getRecordLabel } = useMatchLabels();
   const hasMatches = week.matches.length > 0;
   const competitionNames = new Set(week.matches.map(({ match }) => match.competition.name));
 

@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChangeIndicator } from "@/components/change-indicator";
 import { RouteLink } from "@/components/route-link";
-import { getMatchesHref } from "@/features/matches/matches-href";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getMatchesHref } from "@/lib/routing/hrefs";
 import { TOOLTIP_STYLE } from "./tooltip-style";
 
 /** Keeps the size steady while a drag changes the date. */

@@ -6,8 +6,8 @@ import Shield from "lucide-react-native/icons/shield";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getClubHref } from "@/features/clubs/club-href";
 import { joinDetails } from "@/lib/language/formatters";
+import { getClubHref } from "@/lib/routing/hrefs";
 
 function ClubRow({ club, athleteCount }: ClubSummary): ReactNode {
   const { t } = useTranslation(["clubs", "ranking"]);

@@ -1,5 +1,4 @@
 import {
-  findScoreError,
   orientMatches,
   toLocalDate,
   type AthleteHistory,
@@ -8,7 +7,7 @@ import {
 import { stringify } from "csv-stringify/browser/esm/sync";
 import { format } from "date-fns/format";
 import type { TFunction } from "i18next";
-import { getPhaseLabel } from "../matches/phase-label";
+import { createMatchLabels } from "../matches/match-labels";
 
 const COLUMNS = [
   "date",
@@ -29,26 +28,27 @@ const COLUMNS = [
 type Row = Record<(typeof COLUMNS)[number], string | number | null>;
 
 /** A spreadsheet reads "11-8" as a date, and leaves "11x8" as text. */
-function formatScore(left: number, right: number): string {
+function formatScoreAsText(left: number, right: number): string {
   return `${left}x${right}`;
 }
 
 function createRow(entry: AthleteMatch, athleteName: string, t: TFunction<"matches">): Row {
   const { match, athlete, opponent, result } = entry;
+  const { getPhaseLabel, getResultLabel, getFlagLabel } = createMatchLabels(t);
   return {
     date: format(toLocalDate(match.date), "dd/MM/yyyy"),
     competition: match.competition.name,
     eventCategory: match.eventCategory,
-    phase: getPhaseLabel(match.phase, t),
+    phase: getPhaseLabel(match.phase),
     athlete: athleteName,
     opponent: opponent.name ?? t("athlete.unnamed", { ns: "common" }),
-    result: result ? t(`result.name.${result}`, { ns: "common" }) : t("row.noWinner"),
-    score: match.walkover ? t("row.walkover") : formatScore(entry.setsFor, entry.setsAgainst),
-    sets: entry.sets.map((set) => formatScore(set.pointsFor, set.pointsAgainst)).join(" "),
+    result: getResultLabel(result),
+    score: match.walkover ? t("row.walkover") : formatScoreAsText(entry.setsFor, entry.setsAgainst),
+    sets: entry.sets.map((set) => formatScoreAsText(set.pointsFor, set.pointsAgainst)).join(" "),
     rating: athlete.ratingBefore,
     opponentRating: opponent.ratingBefore,
     points: athlete.ratingChange,
-    remark: match.flagged ? t(`row.flag.${findScoreError(match) ?? "invalid-set"}`) : null,
+    remark: getFlagLabel(match),
   };
 }
 

@@ -3,8 +3,8 @@ import { Card, Section, Text, Touchable, View } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getMatchesHref } from "@/features/matches/matches-href";
 import { MedalMark } from "@/features/matches/medal-mark";
+import { getMatchesHref } from "@/lib/routing/hrefs";
 import type { StatisticsScope } from "./statistics-scope";
 
 const TILE_STYLE = { flex: 1, alignItems: "center", gap: "$0.5", paddingVertical: "$3" } as const;

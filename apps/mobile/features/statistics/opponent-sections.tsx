@@ -5,10 +5,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
 import { MatchRow } from "@/features/matches/match-row";
-import { getMatchesHref } from "@/features/matches/matches-href";
 import { RecordBadge } from "@/features/matchup/record-badge";
 import { AthleteLink } from "@/features/profile/athlete-link";
 import { formatRecord } from "@/lib/language/formatters";
+import { getMatchesHref } from "@/lib/routing/hrefs";
 import type { StatisticsScope } from "./statistics-scope";
 
 const ROW_COUNT = 5;

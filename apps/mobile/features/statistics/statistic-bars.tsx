@@ -3,9 +3,9 @@ import { ListRow, RowsCard, Section, StaticRow, Text, View, XStack } from "@set-
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getMatchesHref } from "@/features/matches/matches-href";
-import { useRecordLabel } from "@/features/matches/use-record-label";
+import { useMatchLabels } from "@/features/matches/use-match-labels";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getMatchesHref } from "@/lib/routing/hrefs";
 import type { StatisticsScope } from "./statistics-scope";
 
 /** The statistics whose wins and losses are sets or points, not matches. */
@@ -14,7 +14,7 @@ const SET_STATISTICS: readonly StatisticName[] = ["sets", "points", "deuce-sets"
 function StatisticBar({ scope, name }: { scope: StatisticsScope; name: StatisticName }): ReactNode {
   const { t } = useTranslation(["statistics", "matches"]);
   const { formatInteger, formatPercent } = useFormatters();
-  const getRecordLabel = useRecordLabel();
+  const { getRecordLabel } = useMatchLabels();
   const statistic = calculateStatistic(name, scope.matches);
   const winRate = calculateWinRate(statistic);
 

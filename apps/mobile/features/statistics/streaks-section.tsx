@@ -3,8 +3,8 @@ import { Badge, ListRow, RowsCard, Section, Text, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getMatchesHref } from "@/features/matches/matches-href";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getMatchesHref } from "@/lib/routing/hrefs";
 import type { StatisticsScope } from "./statistics-scope";
 
 const STREAK_NAMES = ["latest-streak", "win-streak", "loss-streak"] as const;

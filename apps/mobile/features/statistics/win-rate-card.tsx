@@ -4,15 +4,15 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteLink } from "@/components/route-link";
-import { getMatchesHref } from "@/features/matches/matches-href";
-import { useRecordLabel } from "@/features/matches/use-record-label";
+import { useMatchLabels } from "@/features/matches/use-match-labels";
 import { useFormatters } from "@/lib/language/use-formatters";
+import { getMatchesHref } from "@/lib/routing/hrefs";
 import type { StatisticsScope } from "./statistics-scope";
 
 export function WinRateCard({ scope }: { scope: StatisticsScope }): ReactNode {
   const { t } = useTranslation("statistics");
   const { formatPercent } = useFormatters();
-  const getRecordLabel = useRecordLabel();
+  const { getRecordLabel } = useMatchLabels();
   const { athleteId, season, matches } = scope;
   const statistic = calculateStatistic("matches", matches);
   return (

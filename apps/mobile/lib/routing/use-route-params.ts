@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import * as v from "valibot";
-import type { RouteParams } from "./create-href";
+import type { RouteParams } from "./param-schemas";
 
 /**
  * Keeps a screen's view in its link. Every entry of `schema` needs a fallback, because a link can

@@ -51,6 +51,7 @@ export function SearchField({
   clearLabel,
   ...props
 }: FieldProps & { clearLabel: string }): ReactNode {
+  const hasText = props.value !== "";
   return (
     <View justifyContent="center">
       <Field
@@ -59,13 +60,17 @@ export function SearchField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        style={{ minHeight: 48, paddingHorizontal: MIN_TARGET_SIZE }}
+        style={{
+          minHeight: 48,
+          paddingLeft: MIN_TARGET_SIZE,
+          paddingRight: hasText ? MIN_TARGET_SIZE : 0,
+        }}
         {...props}
       />
       <View position="absolute" left={14} pointerEvents="none">
         <Icon icon={Search} color="muted" />
       </View>
-      {props.value !== "" && (
+      {hasText && (
         <IconButton
           position="absolute"
           right={2}

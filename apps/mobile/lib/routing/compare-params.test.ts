@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseComparedIds } from "./compare-route";
+import { parseComparedIds } from "./compare-params";
 
 test.each([
   ["a missing parameter", undefined, []],

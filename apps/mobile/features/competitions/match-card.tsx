@@ -1,16 +1,18 @@
-import { findScoreError, orientMatch, type AthleteMatch, type Match } from "@set-a-set/domain";
+import { orientMatch, type AthleteMatch, type Match } from "@set-a-set/domain";
 import { Card, LabelledGroup, Text, XStack } from "@set-a-set/ui";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useMatchLabels } from "@/features/matches/use-match-labels";
 import { formatScore, joinDetails } from "@/lib/language/formatters";
 import { EntrantLink } from "./entrant-link";
 
 function ScoreLine({ side, isMarked }: { side: AthleteMatch; isMarked: boolean }): ReactNode {
-  const { t } = useTranslation(["matches", "common"]);
+  const { t } = useTranslation("matches");
+  const { getResultLabel } = useMatchLabels();
   const { match, result, sets } = side;
   const isWinner = result === "W";
   const label = joinDetails(
-    result ? t(`common:result.name.${result}`) : t("row.noWinner"),
+    getResultLabel(result),
     match.walkover ? t("row.walkover") : formatScore(side.setsFor, side.setsAgainst),
     sets.map((set) => formatScore(set.pointsFor, set.pointsAgainst)).join(", "),
   );
@@ -60,7 +62,7 @@ function ScoreLine({ side, isMarked }: { side: AthleteMatch; isMarked: boolean }
   );
 }
 
-interface ScoreboardProps {
+interface MatchCardProps {
   match: Match;
   caption?: string;
   /** The athletes whose line is tinted, such as a club's own. */
@@ -68,16 +70,14 @@ interface ScoreboardProps {
 }
 
 /** A match seen from neither side: a line for each athlete, with set points in columns. */
-export const Scoreboard = memo(function Scoreboard({
+export const MatchCard = memo(function MatchCard({
   match,
   caption = "",
   markedIds,
-}: ScoreboardProps): ReactNode {
+}: MatchCardProps): ReactNode {
   const { t } = useTranslation("matches");
-  const remark = joinDetails(
-    match.winnerSide === null && t("row.noWinner"),
-    match.flagged && t(`row.flag.${findScoreError(match) ?? "invalid-set"}`),
-  );
+  const { getFlagLabel } = useMatchLabels();
+  const remark = joinDetails(match.winnerSide === null && t("row.noWinner"), getFlagLabel(match));
   return (
     <Card marginHorizontal="$4" marginVertical="$1" padding={0} gap={0} overflow="hidden">
       {caption !== "" && (

@@ -1,3 +1,0 @@
-export function getClubHref(clubId: string): string {
-  return `/clubs/${encodeURIComponent(clubId)}`;
-}

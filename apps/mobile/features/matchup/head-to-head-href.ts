@@ -1,3 +1,0 @@
-export function getHeadToHeadHref(athleteId: string, opponentId: string): string {
-  return `/athletes/${athleteId}/head-to-head?opponent=${opponentId}`;
-}
