@@ -3,6 +3,7 @@ import { useAthleteHistory, useCacheUsage, useClearCache, useStandings } from ".
 import { runAction, TestDevice, waitForDownloads } from "../test/test-device";
 
 const useProfile = () => useAthleteHistory("1");
+const useOpponentProfile = () => useAthleteHistory("2");
 const useRanking = () => useStandings({ gender: "M" });
 const useSettings = () => ({ usage: useCacheUsage(), clearCache: useClearCache() });
 
@@ -47,11 +48,37 @@ describe("a hidden athlete", () => {
   test("leaves the device with the next directory, without being opened", async () => {
     const device = await createUsedDevice();
     device.api.hideAthlete("1");
-    await device.openScreen(function useOtherProfile() {
-      return useAthleteHistory("2");
-    });
+    await device.openScreen(useOpponentProfile);
     await waitForDownloads();
     expect((await device.listSavedKeys()).sort()).toEqual(["directory", "history:2", "sync"]);
+  });
+
+  test.each([
+    ["a 404", useProfile, "/directory"],
+    ["the next directory", useRanking, "/history"],
+  ])("is unnamed in an opponent's saved history after %s", async (_name, useData, faultPath) => {
+    const device = await createUsedDevice();
+    await device.openScreen(useOpponentProfile);
+    device.api.hideAthlete("1");
+    device.api.setFault("network failure", faultPath);
+    await device.restartApp();
+    await device.openScreen(useData);
+    await waitForDownloads();
+    await device.restartInAirplaneMode();
+    const { result } = await device.openScreen(useOpponentProfile);
+    expect(result.data?.matches).toMatchObject([
+      { athleteA: { id: null, name: null }, athleteB: { name: "João Silva 2" } },
+    ]);
+  });
+
+  test("does not remove the saved lists again on a later 404", async () => {
+    const device = new TestDevice();
+    device.api.hideAthlete("1");
+    await device.openScreen(useRanking);
+    await waitForDownloads();
+    const expectedKeys = await device.listSavedKeys();
+    await device.openScreen(useProfile);
+    expect(await device.listSavedKeys()).toEqual(expectedKeys);
   });
 });
 

@@ -76,7 +76,7 @@ export class DataClient {
     const directory = new LocalDirectory({
       queries,
       persister,
-      onDownload: (downloaded) => this.handleDirectoryDownload(downloaded),
+      onDownload: (downloaded, previous) => this.handleDirectoryDownload(downloaded, previous),
     });
     const histories = new HistoryDownloader({ queryClient, queries, persister, cacheStore });
 
@@ -108,8 +108,8 @@ export class DataClient {
     void removeNotFoundCopies(this, key, athleteId);
   }
 
-  private handleDirectoryDownload(directory: Directory): void {
+  private handleDirectoryDownload(directory: Directory, previousDirectory: Directory | null): void {
     this.options.onDirectoryDownload?.(directory);
-    void removeOutdatedCopies(this, directory);
+    void removeOutdatedCopies(this, directory, previousDirectory);
   }
 }

@@ -48,7 +48,7 @@ export class Synchronizer {
   startPolling(): () => void {
     const unsubscribeFromSync = this.observer.subscribe(({ isFetching, isError }) => {
       if (isFetching) return;
-      this.options.directory.setFailed(isError);
+      this.options.directory.compareVersions();
       if (!isError) this.handleSync();
     });
     const unsubscribeFromConnectivity = this.options.connectivity.subscribe((state, previous) => {
@@ -71,12 +71,6 @@ export class Synchronizer {
   async checkForUpdates(): Promise<boolean> {
     const { isError } = await this.observer.refetch({ cancelRefetch: false });
     return !isError;
-  }
-
-  async refreshDirectory(): Promise<void> {
-    const { directory } = this.options;
-    directory.setFailed(false);
-    if (await this.checkForUpdates()) await directory.updateDirectory();
   }
 
   setDeviceOnline(isDeviceOnline: boolean): void {

@@ -7,6 +7,7 @@ import {
   type DirectoryRecord,
 } from "@set-a-set/domain";
 import { Hono } from "hono";
+import { createMatch } from "../../domain/test/create-match";
 
 const FAULT_RESPONSES = {
   timeout: () => new Promise<Response>(() => undefined),
@@ -39,7 +40,7 @@ function createRecord(federationNumber: number): DirectoryRecord {
   };
 }
 
-/** The API's reads over 120 athletes, whose ids "1" to "120" are also their ranks. */
+/** The API's reads over 120 athletes, whose ids "1" to "120" are also their ranks. 1 has played 2. */
 export class FakeApi {
   athletes = Array.from({ length: 120 }, (_, index) => createRecord(index + 1));
   importCount = 1;
@@ -101,8 +102,10 @@ export class FakeApi {
       )
       .get("/athletes/:id/history", ({ json, req }) => {
         const athlete = directory.athletesById.get(req.param("id"));
+        const athleteA = directory.athletesById.get("1") ?? { id: null, name: null };
+        const matches = athlete?.id === "2" ? [createMatch({ athleteA, athleteB: athlete })] : [];
         return athlete
-          ? json({ athlete, absoluteRankings: [], matches: [], snapshots: [] })
+          ? json({ athlete, absoluteRankings: [], matches, snapshots: [] })
           : json({ error: { code: "not_found", message: "Unknown athlete" } }, 404);
       });
   }

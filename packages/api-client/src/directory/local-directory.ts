@@ -9,7 +9,7 @@ import { createStore } from "zustand/vanilla";
 import type { CopyPersister } from "../queries/copy-persister";
 import { directoryPayloadQuery, latestSyncQuery } from "../queries/definitions";
 import type { SavedQueries } from "../queries/saved-queries";
-import type { SavedCopy, SavedQuery } from "../queries/saved-query";
+import type { SavedCopy } from "../queries/saved-query";
 import { yieldToEventLoop } from "../sleep";
 
 export interface DirectoryState {
@@ -18,14 +18,16 @@ export interface DirectoryState {
   savedAt: number | null;
   /** True once storage has been read, whether or not it held a directory. */
   isRestored: boolean;
-  /** True when the last attempt to bring the directory up to date failed. */
+  /** True when the server has announced a data version other than that of `directory`. */
+  isOutdated: boolean;
+  /** True when the last download failed. */
   hasFailed: boolean;
 }
 
 export interface LocalDirectoryOptions {
   queries: SavedQueries;
   persister: CopyPersister;
-  onDownload: (directory: Directory) => void;
+  onDownload: (directory: Directory, previousDirectory: Directory | null) => void;
 }
 
 /** The device's copy of the directory: restored once, and downloaded when the data version changes. */
@@ -34,11 +36,11 @@ export class LocalDirectory {
     directory: null,
     savedAt: null,
     isRestored: false,
+    isOutdated: false,
     hasFailed: false,
   }));
   private readonly runExclusive = pLimit(1);
   private restoration: Promise<void> | undefined;
-  private pendingUpdate: Promise<void> | undefined;
 
   constructor(private readonly options: LocalDirectoryOptions) {}
 
@@ -56,19 +58,28 @@ export class LocalDirectory {
   /** Downloads the directory unless the device has the announced version. Never rejects. */
   async updateDirectory(): Promise<void> {
     await this.restoreDirectory();
-    this.pendingUpdate ??= this.runExclusive(() => this.downloadIfOutdated())
-      .catch(() => this.setFailed(true))
-      .finally(() => (this.pendingUpdate = undefined));
-    return this.pendingUpdate;
+    try {
+      await this.runExclusive(() => this.downloadIfOutdated());
+      this.store.setState({ hasFailed: false });
+    } catch {
+      this.store.setState({ hasFailed: true });
+    }
   }
 
-  setFailed(hasFailed: boolean): void {
-    this.store.setState({ hasFailed });
+  /** Updates `isOutdated` and `savedAt` from the last response of `/sync/latest`. */
+  compareVersions(): void {
+    const sync = this.options.queries.getCopy(latestSyncQuery);
+    const { directory, savedAt } = this.store.getState();
+    if (!sync?.data || !directory) return;
+    this.store.setState(
+      sync.data.dataVersion === directory.dataVersion
+        ? { isOutdated: false, savedAt: Math.max(savedAt ?? 0, sync.savedAt) }
+        : { isOutdated: true },
+    );
   }
 
-  /** Removes a withdrawn athlete now, in case the connection drops before the next download. */
+  /** Removes a hidden athlete now, in case the connection drops before the next download. */
   async removeAthlete(athleteId: string): Promise<void> {
-    await this.restoreDirectory();
     await this.runExclusive(async () => {
       const copy = this.options.queries.getCopy(directoryPayloadQuery);
       const { directory } = this.store.getState();
@@ -83,45 +94,25 @@ export class LocalDirectory {
     });
   }
 
-  /** True while the API has answered `query` with data that `directory` lacks. */
-  hasNewerCopy<Data>(query: SavedQuery<Data>, directory: Directory): boolean {
-    const copySavedAt = this.options.queries.getCopy(query)?.savedAt ?? 0;
-    return this.isOutdated(directory) && copySavedAt > (this.store.getState().savedAt ?? 0);
-  }
-
   clearDirectory(): void {
-    this.store.setState({ directory: null, savedAt: null });
-  }
-
-  private isOutdated(directory: Directory): boolean {
-    const announcedVersion = this.options.queries.getDataVersion();
-    return announcedVersion !== null && announcedVersion !== directory.dataVersion;
+    this.store.setState({ directory: null, savedAt: null, isOutdated: false });
   }
 
   private async downloadIfOutdated(): Promise<void> {
     const { queries, persister, onDownload } = this.options;
-    const { directory, savedAt } = this.store.getState();
-    if (directory && !this.isOutdated(directory)) {
-      this.store.setState({ savedAt: this.getConfirmedAt(directory) ?? savedAt });
-      return;
-    }
+    const { directory: previousDirectory, isOutdated } = this.store.getState();
+    if (previousDirectory && !isOutdated) return;
 
     const entry = await queries.requestEntry(directoryPayloadQuery);
     if (entry.kind !== "found") throw new Error("The API has no directory");
-    const downloaded = await this.publishCopy(entry);
+    onDownload(await this.publishCopy(entry), previousDirectory);
     await persister.saveCopy(directoryPayloadQuery, entry);
-    onDownload(downloaded);
   }
 
-  private async publishCopy(copy: SavedCopy<DirectoryPayload>): Promise<Directory> {
-    const directory = await buildDirectory(copy.data, yieldToEventLoop);
-    const savedAt = Math.max(copy.savedAt, this.getConfirmedAt(directory) ?? 0);
+  private async publishCopy({ data, savedAt }: SavedCopy<DirectoryPayload>): Promise<Directory> {
+    const directory = await buildDirectory(data, yieldToEventLoop);
     this.store.setState({ directory, savedAt });
+    this.compareVersions();
     return directory;
-  }
-
-  private getConfirmedAt(directory: Directory): number | undefined {
-    const sync = this.options.queries.getCopy(latestSyncQuery);
-    return sync?.data?.dataVersion === directory.dataVersion ? sync.savedAt : undefined;
   }
 }

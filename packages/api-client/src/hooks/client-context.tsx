@@ -11,9 +11,13 @@ import {
 import type { DataClient } from "../data-client";
 import type { DirectoryState } from "../directory/local-directory";
 
-type RenderedDirectory = Pick<DirectoryState, "directory" | "isRestored">;
+type RenderedDirectory = Pick<DirectoryState, "directory" | "isRestored" | "isOutdated">;
 
-const DirectoryContext = createContext<RenderedDirectory>({ directory: null, isRestored: false });
+const DirectoryContext = createContext<RenderedDirectory>({
+  directory: null,
+  isRestored: false,
+  isOutdated: false,
+});
 const DataClientContext = createContext<DataClient | null>(null);
 
 interface DataClientProviderProps {
@@ -23,9 +27,12 @@ interface DataClientProviderProps {
 
 /** A new directory renders every open list again, so it arrives in a transition that input can interrupt. */
 function useDirectoryTransition({ directory: { store } }: DataClient): RenderedDirectory {
-  const [{ directory, isRestored }, setState] = useState(store.getState);
+  const [{ directory, isRestored, isOutdated }, setState] = useState(store.getState);
   useEffect(() => store.subscribe((state) => startTransition(() => setState(state))), [store]);
-  return useMemo(() => ({ directory, isRestored }), [directory, isRestored]);
+  return useMemo(
+    () => ({ directory, isRestored, isOutdated }),
+    [directory, isRestored, isOutdated],
+  );
 }
 
 export function DataClientProvider({ client, children }: DataClientProviderProps): ReactNode {

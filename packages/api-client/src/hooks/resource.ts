@@ -18,10 +18,6 @@ export function isPending({ status }: ResourceState<unknown>): boolean {
   return status === "restoring" || status === "loading";
 }
 
-export function getFailureStatus(isDeviceOnline: boolean): UnavailableStatus {
-  return isDeviceOnline ? "failed" : "offline";
-}
-
 /** Returns a resource that needs no request. */
 export function createStaticResource<Data>(state: ResourceState<Data>): Resource<Data> {
   return { ...state, refresh: () => Promise.resolve() };

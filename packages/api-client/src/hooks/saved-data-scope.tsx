@@ -98,9 +98,10 @@ export function useRefreshScope(): () => Promise<void> {
   const scope = useScopeStore();
   const { synchronizer } = useDataClient();
   return useCallback(async () => {
-    const refreshes = listParts(scope).map((part) =>
-      part === "directory" ? synchronizer.refreshDirectory() : part.refresh(),
-    );
+    // `checkForUpdates` starts the directory's download, which can outlast the request timeout.
+    const refreshes = listParts(scope)
+      .filter((part) => part !== "directory")
+      .map((part) => part.refresh());
     await Promise.all([synchronizer.checkForUpdates(), ...refreshes]);
   }, [scope, synchronizer]);
 }

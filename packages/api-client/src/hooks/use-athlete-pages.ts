@@ -6,9 +6,10 @@ import {
   type PageQuery,
 } from "@set-a-set/domain";
 import { useCallback, useMemo, useState } from "react";
-import type { DirectoryQuery } from "../directory/directory-queries";
+import type { DirectoryQuery } from "../directory/directory-query";
+import { useRenderedDirectory } from "./client-context";
 import { isPending, type Resource } from "./resource";
-import { useDirectoryFor, useDirectoryQuery } from "./use-directory";
+import { useDirectoryQuery } from "./use-directory-query";
 import { useKeyedValue } from "./use-keyed-value";
 import { useSavedQueries } from "./use-saved-query";
 
@@ -20,23 +21,19 @@ export type AthletePagesResource<Row extends AthleteRow> = Resource<AthletePage<
 };
 
 /** Returns a function that computes each page once, so that loaded rows keep their identity. */
-function createPageReader<Row extends AthleteRow>(
+function createPageReader<Page>(
   directory: Directory,
-  createQuery: (pageIndex: number) => DirectoryQuery<AthletePage<Row>>,
-): (pageIndex: number) => Row[] {
-  const pages: Row[][] = [];
-  return (pageIndex) =>
-    (pages[pageIndex] ??= createQuery(pageIndex).read(directory)?.athletes ?? []);
+): (query: DirectoryQuery<Page>) => Page | undefined {
+  const pagesByKey: Record<string, Page | undefined> = {};
+  return (query) => (pagesByKey[query.key] ??= query.read(directory));
 }
 
 /** Joins `pages` up to the first missing one. Pages saved in different weeks can repeat a row. */
-function joinRemotePages<Row extends AthleteRow>(
-  pages: readonly Resource<AthletePage<Row>>[],
-): Row[] {
+function joinPages<Row extends AthleteRow>(pages: (AthletePage<Row> | undefined)[]): Row[] {
   const rowsById = new Map<string, Row>();
   for (const page of pages) {
-    if (page.status !== "ready") break;
-    for (const row of page.data.athletes) if (!rowsById.has(row.id)) rowsById.set(row.id, row);
+    if (!page) break;
+    for (const row of page.athletes) if (!rowsById.has(row.id)) rowsById.set(row.id, row);
   }
   return [...rowsById.values()];
 }
@@ -44,41 +41,42 @@ function joinRemotePages<Row extends AthleteRow>(
 /** Pages through a list of the directory. `createPageQuery` must keep its identity. */
 export function useAthletePages<Filter extends PageQuery, Row extends AthleteRow>(
   query: Filter,
-  createPageQuery: (filter: Filter, pageIndex: number) => DirectoryQuery<AthletePage<Row>>,
+  createPageQuery: (page: Filter & { offset: number }) => DirectoryQuery<AthletePage<Row>>,
 ): AthletePagesResource<Row> {
-  const firstPageQuery = createPageQuery(query, 0);
-  const directory = useDirectoryFor(firstPageQuery);
-  const filter = useKeyedValue(query, firstPageQuery.key);
+  const firstOffset = query.offset ?? 0;
+  const firstQuery = createPageQuery({ ...query, offset: firstOffset });
+  const filter = useKeyedValue(query, firstQuery.key);
   const [paging, setPaging] = useState({ filter, pageCount: 1 });
   const pageCount = paging.filter === filter ? paging.pageCount : 1;
-  const laterIndexes = useMemo(
-    () => Array.from({ length: pageCount - 1 }, (_, index) => index + 1),
-    [pageCount],
+  const laterQueries = useMemo(
+    () =>
+      Array.from({ length: pageCount - 1 }, (_, index) =>
+        createPageQuery({ ...filter, offset: firstOffset + (index + 1) * PAGE_SIZE }),
+      ),
+    [createPageQuery, filter, firstOffset, pageCount],
   );
 
-  const firstPage = useDirectoryQuery(firstPageQuery);
-  const remotePages = useSavedQueries(
-    directory ? [] : laterIndexes.map((pageIndex) => createPageQuery(filter, pageIndex)),
-  );
+  const { directory, isOutdated } = useRenderedDirectory();
+  const firstPage = useDirectoryQuery(firstQuery);
+  const remotePages = useSavedQueries(!directory || isOutdated ? laterQueries : []);
   const readPage = useMemo(
-    () => directory && createPageReader(directory, (index) => createPageQuery(filter, index)),
-    [directory, filter, createPageQuery],
+    () => directory && createPageReader<AthletePage<Row>>(directory),
+    [directory],
   );
 
-  const nextPage = remotePages.find((page) => page.status !== "ready");
+  const nextPage = directory ? undefined : remotePages.find((page) => page.status !== "ready");
+  const hasMoreRows = firstOffset + pageCount * PAGE_SIZE < (firstPage.data?.total ?? 0);
   const loadMore = useCallback(() => {
-    if (nextPage) {
-      if (!isPending(nextPage)) void nextPage.refresh();
-    } else if ((filter.offset ?? 0) + pageCount * PAGE_SIZE < (firstPage.data?.total ?? 0)) {
-      setPaging({ filter, pageCount: pageCount + 1 });
-    }
-  }, [filter, pageCount, firstPage, nextPage]);
+    if (nextPage && !isPending(nextPage)) void nextPage.refresh();
+    if (!nextPage && hasMoreRows) setPaging({ filter, pageCount: pageCount + 1 });
+  }, [filter, pageCount, hasMoreRows, nextPage]);
 
   return useMemo(() => {
     if (firstPage.status !== "ready") return { ...firstPage, loadMore };
-    const athletes = readPage
-      ? firstPage.data.athletes.concat(...laterIndexes.map(readPage))
-      : joinRemotePages([firstPage, ...remotePages]);
+    const laterPages = laterQueries.map(
+      (pageQuery, index) => remotePages[index]?.data ?? readPage?.(pageQuery),
+    );
+    const athletes = joinPages([firstPage.data, ...laterPages]);
     return { ...firstPage, data: { total: firstPage.data.total, athletes }, loadMore, nextPage };
-  }, [firstPage, remotePages, readPage, laterIndexes, loadMore, nextPage]);
+  }, [firstPage, remotePages, readPage, laterQueries, loadMore, nextPage]);
 }

@@ -1,12 +1,35 @@
-import type { AthleteHistory, AthleteRow } from "@set-a-set/domain";
+import { findAthletes, type AthleteHistory, type AthleteRow } from "@set-a-set/domain";
 import { useMemo } from "react";
-import { createAthleteQuery, createAthletesQuery } from "../directory/directory-queries";
+import { createListKey, type DirectoryQuery } from "../directory/directory-query";
 import { createHistoryQuery } from "../queries/definitions";
+import { athleteListSchema } from "../queries/schemas";
 import { createStaticResource, type Resource } from "./resource";
-import { useDirectoryQuery } from "./use-directory";
+import { useDirectoryQuery } from "./use-directory-query";
 import { useSavedQueries, useSavedQuery } from "./use-saved-query";
 
 const NO_ATHLETES = createStaticResource<AthleteRow[]>({ status: "ready", data: [] });
+
+function createAthletesQuery(
+  athleteIds: readonly string[],
+): DirectoryQuery<{ athletes: AthleteRow[] }> {
+  const ids = athleteIds.join(",");
+  return {
+    key: createListKey("athletes", ids),
+    schema: athleteListSchema,
+    read: (directory) => ({ athletes: findAthletes(directory, athleteIds) }),
+    send: (api) => api.athletes.$get({ query: { ids } }),
+  };
+}
+
+function createAthleteQuery(athleteId: string): DirectoryQuery<{ athletes: AthleteRow[] }> {
+  const query = createAthletesQuery([athleteId]);
+  return {
+    ...query,
+    // The athlete may have joined after the saved directory was published.
+    read: (directory) =>
+      directory.athletesById.has(athleteId) ? query.read(directory) : undefined,
+  };
+}
 
 /** The rows of `athleteIds` in the same order, without the unknown and hidden athletes. */
 export function useAthletes(athleteIds: readonly string[]): Resource<AthleteRow[]> {

@@ -12,10 +12,10 @@ import {
   type Match,
 } from "@set-a-set/domain";
 import * as v from "valibot";
-import { createListKey } from "../directory/directory-queries";
+import { createListKey } from "../directory/directory-query";
 import { athleteRowSchema, clubSchema, createListSchema, matchSchema } from "../queries/schemas";
 import type { Resource } from "./resource";
-import { useDirectoryQuery } from "./use-directory";
+import { useDirectoryQuery } from "./use-directory-query";
 import { useSavedQuery } from "./use-saved-query";
 
 const summaryEntries = { club: clubSchema, athleteCount: v.number() };

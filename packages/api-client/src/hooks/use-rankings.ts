@@ -3,7 +3,6 @@ import {
   listAbsoluteStandings,
   listRisers,
   listStandings,
-  PAGE_SIZE,
   type AbsoluteStandingRow,
   type AbsoluteStandingsQuery,
   type AthletePage,
@@ -11,18 +10,18 @@ import {
   type RiserRow,
   type StandingLocation,
   type StandingLocationQuery,
+  type StandingRow,
+  type StandingsQuery,
 } from "@set-a-set/domain";
 import * as v from "valibot";
-import {
-  createListKey,
-  type DirectoryQuery,
-  type StandingsFilter,
-} from "../directory/directory-queries";
+import { createListKey, type DirectoryQuery } from "../directory/directory-query";
 import { athletePageSchema, athleteRowSchema, createListSchema } from "../queries/schemas";
 import type { Resource } from "./resource";
 import { useAthletePages, type AthletePagesResource } from "./use-athlete-pages";
-import { useDirectoryQuery } from "./use-directory";
+import { useDirectoryQuery } from "./use-directory-query";
 
+/** `offset` is the index of the first row to show. */
+export type StandingsFilter = Omit<StandingsQuery, "limit">;
 type AbsoluteFilter = Omit<AbsoluteStandingsQuery, "limit">;
 
 const positionEntries = { ...athleteRowSchema.entries, position: v.number() };
@@ -43,11 +42,24 @@ const locationSchema = v.object({
   location: v.nullable(v.object({ index: v.number(), position: v.number() })),
 });
 
+function createStandingsQuery(
+  page: StandingsFilter & { offset: number },
+): DirectoryQuery<AthletePage> {
+  const { category, ...query } = { ...page, offset: String(page.offset) };
+  return {
+    key: createListKey("standings", page),
+    schema: athletePageSchema,
+    read: (directory) => listStandings(directory, page),
+    send: (api) =>
+      category
+        ? api.divisions.$get({ query: { ...query, category } })
+        : api.ranking.$get({ query }),
+  };
+}
+
 function createRisersQuery(
-  filter: StandingsFilter,
-  pageIndex: number,
+  query: StandingsFilter & { offset: number },
 ): DirectoryQuery<AthletePage<RiserRow>> {
-  const query = { ...filter, offset: (filter.offset ?? 0) + pageIndex * PAGE_SIZE };
   return {
     key: createListKey("risers", query),
     schema: riserPageSchema,
@@ -57,16 +69,19 @@ function createRisersQuery(
 }
 
 function createAbsoluteQuery(
-  filter: AbsoluteFilter,
-  pageIndex: number,
+  query: AbsoluteFilter & { offset: number },
 ): DirectoryQuery<AthletePage<AbsoluteStandingRow>> {
-  const query = { ...filter, offset: (filter.offset ?? 0) + pageIndex * PAGE_SIZE };
   return {
     key: createListKey("absolute", query),
     schema: absolutePageSchema,
     read: (directory) => listAbsoluteStandings(directory, query),
     send: (api) => api.ranking.absolute.$get({ query: { ...query, offset: String(query.offset) } }),
   };
+}
+
+/** A division or the national ranking. */
+export function useStandings(filter: StandingsFilter): AthletePagesResource<StandingRow> {
+  return useAthletePages(filter, createStandingsQuery);
 }
 
 export function useRisers(filter: StandingsFilter): AthletePagesResource<RiserRow> {

@@ -3,13 +3,7 @@ import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import { getQueryKey, type QueryEntry, type SavedQuery } from "../queries/saved-query";
 import { useDataClient } from "./client-context";
-import {
-  createStaticResource,
-  getFailureStatus,
-  isPending,
-  type Resource,
-  type ResourceState,
-} from "./resource";
+import { createStaticResource, isPending, type Resource, type ResourceState } from "./resource";
 import { useScopeParts, type QueryPart } from "./saved-data-scope";
 import { useKeyedValue } from "./use-keyed-value";
 
@@ -35,7 +29,8 @@ function getResourceState<Data>(
   if (!entry) return { status: "restoring" };
   if (entry.kind === "found") return { status: "ready", data: entry.data };
   if (entry.kind === "not-found") return { status: "not-found" };
-  return { status: hasFailed ? getFailureStatus(isDeviceOnline) : "loading" };
+  if (!hasFailed) return { status: "loading" };
+  return { status: isDeviceOnline ? "failed" : "offline" };
 }
 
 export function useSavedQueries<Data>(definitions: readonly SavedQuery<Data>[]): Resource<Data>[] {

@@ -1,14 +1,30 @@
-import type { SearchQuery, SearchResult } from "@set-a-set/domain";
+import {
+  MAX_QUERY_LENGTH,
+  searchAthletes,
+  type SearchQuery,
+  type SearchResult,
+} from "@set-a-set/domain";
 import { useEffect, useMemo, useState } from "react";
-import { createSearchQuery } from "../directory/directory-queries";
+import { createListKey, type DirectoryQuery } from "../directory/directory-query";
+import { searchResultSchema } from "../queries/schemas";
 import { useDataClient } from "./client-context";
 import { createStaticResource, isPending, type Resource } from "./resource";
-import { useDirectoryQuery } from "./use-directory";
+import { useDirectoryQuery } from "./use-directory-query";
 
 const NO_SEARCH = createStaticResource<SearchResult>({
   status: "ready",
   data: { athletes: [], truncated: false },
 });
+
+function createSearchQuery(search: SearchQuery): DirectoryQuery<SearchResult> {
+  const query = { ...search, q: search.q?.slice(0, MAX_QUERY_LENGTH) };
+  return {
+    key: createListKey("search", query),
+    schema: searchResultSchema,
+    read: (directory) => searchAthletes(directory, query),
+    send: (api) => api.search.$get({ query: { ...query, limit: query.limit?.toString() } }),
+  };
+}
 
 /** Keeps the previous result while the next one loads. A null `query` has an empty result. */
 export function useSearch(query: SearchQuery | null): Resource<SearchResult> {

@@ -53,6 +53,24 @@ export class CopyPersister {
     });
   }
 
+  /** Applies `transform` to the JSON of the copy under `key`, in memory and in storage. */
+  async transformCopy(key: string, transform: (value: unknown) => unknown): Promise<void> {
+    const { queryClient, cacheStore } = this;
+    const entry = queryClient.getQueryData(getQueryKey(key));
+    const transformedEntry = entry && transform(entry);
+    if (transformedEntry !== entry) queryClient.setQueryData(getQueryKey(key), transformedEntry);
+
+    const info = await cacheStore.readInfo(key);
+    const text = await cacheStore.readValue(key);
+    if (!info || text === null) return;
+    const value = await decodeValue(text);
+    const transformedValue = transform(value);
+    if (transformedValue === value) return;
+    const transformedText = await encodeValue(transformedValue);
+    const wasReplaced = (await cacheStore.readInfo(key))?.writeId !== info.writeId;
+    if (!wasReplaced) await cacheStore.writeValue(key, transformedText, info.dataVersion);
+  }
+
   private createPersister<Data>(query: SavedQuery<Data>, copy?: SavedCopy<Data>): Persister {
     return createAsyncStoragePersister({
       key: query.key,

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import {
   useAthlete,
   useAthleteHistory,
-  useDirectory,
+  useAthletes,
   useLatestSync,
   useSearch,
   useStandings,
@@ -18,6 +18,7 @@ import {
 } from "../../test/test-device";
 
 const useRanking = () => useStandings({ gender: "M" });
+const useNumberSearch = () => useSearch({ q: "joao 77" });
 const listIds = (page) => page.athletes.map((athlete) => Number(athlete.id));
 
 async function createDeviceWithDirectory() {
@@ -60,7 +61,7 @@ describe("the directory", () => {
     await device.openScreen(useRanking);
     await waitForDownloads();
     await device.restartInAirplaneMode();
-    expect((await device.openScreen(useDirectory)).result.data?.dataVersion).toBe("version-1");
+    expect(listIds((await device.openScreen(useNumberSearch)).result.data)).toEqual([77]);
   });
 
   test("counts as saved when the server last confirmed its version", async () => {
@@ -68,29 +69,69 @@ describe("the directory", () => {
     await device.restartApp({ afterMs: 100 * HOUR_MS });
     await waitForDownloads();
     await device.restartInAirplaneMode();
-    const { notice } = await device.openScreen(useDirectory);
+    const { notice } = await device.openScreen(useNumberSearch);
     expect(notice.savedAt).toBeGreaterThan(START_TIME + 100 * HOUR_MS);
   });
 
-  test("fails within 10 s when it is missing and the API does not respond", async () => {
-    const device = new TestDevice();
-    device.api.setFault("timeout");
-    const screen = await device.openScreen(useDirectory);
-    await waitForTimeout();
-    expect(screen.result.status).toBe("failed");
+  test("does not keep pull to refresh waiting for its download", async () => {
+    const device = await createDeviceWithDirectory();
+    const screen = await device.openScreen(useRanking);
+    device.api.renameAthlete("1", "João Pedro Silva");
+    device.api.setFault("timeout", "/directory");
+    const onRefreshEnd = vi.fn<() => void>();
+    await runAction(() => screen.pullToRefresh().then(onRefreshEnd));
+    expect(onRefreshEnd).toHaveBeenCalled();
   });
+});
+
+describe("while the download of a newer directory is pending", () => {
+  async function createOutdatedDevice() {
+    const device = await createDeviceWithDirectory();
+    const newcomer = { ...device.api.athletes[119], id: "500", name: "Caio Novo", rating: 1 };
+    device.api.publishAthletes([...device.api.athletes, newcomer]);
+    device.api.setFault("timeout", "/directory");
+    return device;
+  }
+
+  test("a search finds a new athlete", async () => {
+    const device = await createOutdatedDevice();
+    const screen = await device.openScreen(function useNewcomerSearch() {
+      return useSearch({ q: "caio" });
+    });
+    expect(listIds(screen.result.data)).toEqual([500]);
+  });
+
+  test("a new athlete's row comes from the API", async () => {
+    const device = await createOutdatedDevice();
+    const screen = await device.openScreen(function useFollowedRows() {
+      return useAthletes(["1", "500"]);
+    });
+    expect(screen.result.data).toHaveLength(2);
+  });
+
+  test("a viewed list still loads its later pages offline", async () => {
+    const device = await createOutdatedDevice();
+    await device.openScreen(useRanking);
+    await device.restartInAirplaneMode();
+    const screen = await device.openScreen(useRanking);
+    await waitForDownloads();
+    await runAction(screen.result.loadMore);
+    expect(screen.result.data?.athletes).toHaveLength(100);
+  });
+});
+
+test("a list fails within 10 s when there is no directory and the API does not respond", async () => {
+  const device = new TestDevice();
+  device.api.setFault("timeout");
+  const screen = await device.openScreen(useRanking);
+  await waitForTimeout();
+  expect(screen.result.status).toBe("failed");
 });
 
 describe("offline, with only the directory saved", () => {
   test.each([
     ["a ranking", useRanking, { total: 120 }],
-    [
-      "a search",
-      function useNumberSearch() {
-        return useSearch({ q: "joao 77" });
-      },
-      { athletes: [{ id: "77" }] },
-    ],
+    ["a search", useNumberSearch, { athletes: [{ id: "77" }] }],
     [
       "an athlete",
       function useRow() {
@@ -141,16 +182,6 @@ test("a valid response on one screen ends the offline notice of a list", async (
   device.api.setFault();
   await runAction(profile.result.refresh);
   expect(ranking.notice.isOffline).toBe(false);
-});
-
-test("an athlete who is newer than the saved directory comes from the API", async () => {
-  const device = await createDeviceWithDirectory();
-  device.api.publishAthletes([...device.api.athletes, { ...device.api.athletes[0], id: "500" }]);
-  device.api.setFault("timeout", "/directory");
-  const screen = await device.openScreen(function useNewcomer() {
-    return useAthlete("500");
-  });
-  expect(screen.result.data?.id).toBe("500");
 });
 
 describe("useStandings", () => {
