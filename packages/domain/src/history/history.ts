@@ -24,7 +24,7 @@ export interface MatchFilter {
 
 /** Returns the seasons in which any of `histories` has a match or a snapshot, newest first. */
 export function listSeasons(
-  ...histories: Pick<AthleteHistory, "matches" | "snapshots">[]
+  ...histories: { matches: Pick<Match, "date">[]; snapshots: Pick<RatingSnapshot, "season">[] }[]
 ): number[] {
   const seasons = histories.flatMap(({ matches, snapshots }) => [
     ...matches.map((match) => getSeason(match.date)),

@@ -47,9 +47,8 @@ export function parseForm(form: string): RecentRecord {
   return { ...countResults(results), results };
 }
 
-/** Summarizes `matches`, which must be ordered newest first. */
-export function summarizeRecord(matches: readonly AthleteMatch[]): RecordSummary {
-  const results = listResults(matches);
+/** Summarizes the `results` of counted matches, which must be ordered newest first. */
+export function summarizeResults(results: readonly MatchResult[]): RecordSummary {
   const record = countResults(results);
   const recentResults = results.slice(0, RECENT_MATCH_COUNT);
   return {
@@ -57,6 +56,11 @@ export function summarizeRecord(matches: readonly AthleteMatch[]): RecordSummary
     winRate: calculateWinRate(record),
     recent: { ...countResults(recentResults), results: recentResults },
   };
+}
+
+/** Summarizes `matches`, which must be ordered newest first. */
+export function summarizeRecord(matches: readonly AthleteMatch[]): RecordSummary {
+  return summarizeResults(listResults(matches));
 }
 
 /** Sums the athlete's published points, or returns null when no match has any. */

@@ -23,7 +23,7 @@ export interface CountedMatch extends AthleteMatch {
   result: MatchResult;
 }
 
-function getResult(match: Match, side: Side): MatchResult | null {
+export function getMatchResult(match: Pick<Match, "winnerSide">, side: Side): MatchResult | null {
   if (match.winnerSide === null) return null;
   return match.winnerSide === side ? "W" : "L";
 }
@@ -34,7 +34,7 @@ export function orientMatch(match: Match, side: Side): AthleteMatch {
     match,
     athlete: isSideA ? match.athleteA : match.athleteB,
     opponent: isSideA ? match.athleteB : match.athleteA,
-    result: getResult(match, side),
+    result: getMatchResult(match, side),
     setsFor: isSideA ? match.setsA : match.setsB,
     setsAgainst: isSideA ? match.setsB : match.setsA,
     sets: match.sets.map(({ pointsA, pointsB }) => ({
