@@ -1,12 +1,7 @@
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-  PointerType,
-} from "react-native-gesture-handler";
+import { Gesture, GestureDetector, PointerType } from "react-native-gesture-handler";
 import { findWeekAt, GRAPH_HEIGHT, type GraphLayout, type GraphWeek } from "./graph-layout";
 import { createStepProps } from "./step-props";
 import type { WeekSelection } from "./use-week-selection";
@@ -66,22 +61,20 @@ export function WeekSlider({
   }
 
   return (
-    <GestureHandlerRootView style={{ height: GRAPH_HEIGHT }}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          testID="rating-graph"
-          aria-label={t("slider")}
-          aria-valuemin={0}
-          aria-valuemax={weeks.length - 1}
-          aria-valuenow={weekIndex}
-          aria-valuetext={valueText}
-          {...createStepProps(handleStep)}
-        >
-          <View aria-hidden style={{ height: GRAPH_HEIGHT, pointerEvents: "none" }}>
-            {children}
-          </View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        testID="rating-graph"
+        aria-label={t("slider")}
+        aria-valuemin={0}
+        aria-valuemax={weeks.length - 1}
+        aria-valuenow={weekIndex}
+        aria-valuetext={valueText}
+        {...createStepProps(handleStep)}
+      >
+        <View aria-hidden style={{ height: GRAPH_HEIGHT, pointerEvents: "none" }}>
+          {children}
         </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+      </View>
+    </GestureDetector>
   );
 }

@@ -10,6 +10,7 @@ import { usePrefs } from "@/lib/records";
 import { ThemeProvider } from "@/lib/theme/theme-provider";
 import { useFontsReady } from "@/lib/theme/use-fonts-ready";
 import { ScreenCrash } from "./crash-screen";
+import { GestureRoot } from "./gesture-root";
 import { registerServiceWorker } from "./register-service-worker";
 import { renderScreenLayout } from "./screen-layout";
 
@@ -44,8 +45,10 @@ function PreferenceProviders({ children }: { children: ReactNode }): ReactNode {
 export function RootLayout({ fetch }: { fetch?: typeof globalThis.fetch }): ReactNode {
   const areFontsReady = useFontsReady();
   return (
-    <DataProvider fetch={fetch}>
-      <PreferenceProviders>{areFontsReady && <RootStack />}</PreferenceProviders>
-    </DataProvider>
+    <GestureRoot>
+      <DataProvider fetch={fetch}>
+        <PreferenceProviders>{areFontsReady && <RootStack />}</PreferenceProviders>
+      </DataProvider>
+    </GestureRoot>
   );
 }
