@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { readPickedFile } from "./read-picked-file";
+import { getPickedFile } from "./get-picked-file";
 
 export type PickedTextFile =
   | { status: "picked"; text: string }
@@ -10,6 +10,8 @@ export type PickedTextFile =
 export async function pickTextFile(maxByteCount: number): Promise<PickedTextFile> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
   if (!asset) return { status: "cancelled" };
-  if ((asset.size ?? 0) > maxByteCount) return { status: "too-large" };
-  return { status: "picked", text: await readPickedFile(asset) };
+  // Some Android document providers report no `asset.size`.
+  const file = getPickedFile(asset);
+  if (file.size > maxByteCount) return { status: "too-large" };
+  return { status: "picked", text: await file.text() };
 }

@@ -49,6 +49,11 @@ describe("parseBackup", () => {
       JSON.stringify({ ...backupV1, notes: [{ athleteId: "1" }] }),
     ],
     ["an oversized note", "damaged", fileText.replace("Saque", "x".repeat(200_000))],
+    [
+      "5001 notes",
+      "too-large",
+      JSON.stringify({ ...backupV1, notes: Array.from({ length: 5001 }, () => notes[0]) }),
+    ],
     ["a later format", "newer-version", JSON.stringify({ ...backupV1, version: 2 })],
   ])("reports %s as %s", (_description, status, input) => {
     expect(parseBackup(input)).toEqual({ status });

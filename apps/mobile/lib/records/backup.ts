@@ -4,8 +4,9 @@ import { followSchema, meSchema, noteSchema, type Note, type UserRecords } from 
 
 const BACKUP_FORMAT = "set-a-set-backup";
 const BACKUP_VERSION = 1;
-/** More than a device's storage holds. */
-export const MAX_BACKUP_BYTE_COUNT = 8_000_000;
+/** A backup within both limits fits a browser's storage. One that did not would block later writes. */
+export const MAX_BACKUP_BYTE_COUNT = 4_000_000;
+const MAX_BACKUP_NOTE_COUNT = 5000;
 /** A record becomes one storage value, and Android fails a whole read over one oversized value. */
 const MAX_RECORD_LENGTH = 100_000;
 
@@ -34,7 +35,7 @@ export type Backup = v.InferOutput<typeof backupSchema>;
 
 export type ParsedBackup =
   | { status: "valid"; backup: Backup }
-  | { status: "not-a-backup" | "newer-version" | "damaged" };
+  | { status: "not-a-backup" | "newer-version" | "damaged" | "too-large" };
 
 export function serializeBackup({ me, follows, notes }: UserRecords): string {
   const file = { format: BACKUP_FORMAT, version: BACKUP_VERSION, me, follows, notes };
@@ -46,7 +47,9 @@ export function parseBackup(text: string): ParsedBackup {
   if (!header.success) return { status: text.includes(BACKUP_FORMAT) ? "damaged" : "not-a-backup" };
   if (header.output.version > BACKUP_VERSION) return { status: "newer-version" };
   const backup = v.safeParse(backupSchema, header.output);
-  return backup.success ? { status: "valid", backup: backup.output } : { status: "damaged" };
+  if (!backup.success) return { status: "damaged" };
+  if (backup.output.notes.length > MAX_BACKUP_NOTE_COUNT) return { status: "too-large" };
+  return { status: "valid", backup: backup.output };
 }
 
 function mergeNoteTexts(current: string, restored: string): string {

@@ -8,7 +8,7 @@ export const THEME_CHOICES = ["system", "light", "dark"] as const;
 export const LANGUAGE_CHOICES = ["system", "en", "pt-BR"] as const;
 
 const athleteIdSchema = v.pipe(v.string(), v.digits());
-/** Null once the API has reported the athlete as withdrawn. */
+/** Null once the API has reported the athlete as hidden. */
 const athleteNameSchema = v.nullable(v.string());
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 

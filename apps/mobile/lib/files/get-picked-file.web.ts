@@ -1,6 +1,6 @@
 import type { DocumentPickerAsset } from "expo-document-picker";
 
-export async function readPickedFile(asset: DocumentPickerAsset): Promise<string> {
+export function getPickedFile(asset: DocumentPickerAsset): Pick<Blob, "size" | "text"> {
   if (!asset.file) throw new Error(`Picked asset "${asset.name}" has no file`);
-  return asset.file.text();
+  return asset.file;
 }
