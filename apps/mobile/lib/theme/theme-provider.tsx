@@ -30,7 +30,7 @@ export function ThemeProvider({ theme, children }: ThemeProviderProps): ReactNod
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = theme === "system" ? systemScheme : theme;
   const navigationTheme = useMemo(() => createNavigationTheme(colorScheme), [colorScheme]);
-  useEffect(() => applyThemePreference(theme), [theme]);
+  useEffect(() => applyThemePreference(theme, colorScheme), [theme, colorScheme]);
 
   return (
     <UiProvider colorScheme={colorScheme}>
