@@ -1,4 +1,4 @@
-import { fitCategory, getCategories, getRatingBands } from "@set-a-set/domain";
+import { fitCategory, getCategories, hasRatingBand } from "@set-a-set/domain";
 import { ChipScroller, LetterChips, ToggleChip } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +10,7 @@ import { RisersList } from "@/features/ranking/risers-list";
 import { StandingsList } from "@/features/ranking/standings-list";
 import { ShareButton } from "@/features/share/share-button";
 import { getDivisionsHref } from "@/lib/routing/hrefs";
-import { divisionsParamsSchema } from "@/lib/routing/list-params";
+import { divisionsParamsSchema, type DivisionsParams } from "@/lib/routing/list-params";
 import { useRouteParams } from "@/lib/routing/use-route-params";
 import { SaveDivision } from "./save-division";
 
@@ -20,9 +20,9 @@ export function DivisionsScreen(): ReactNode {
   const { view, gender, state, played, row } = params;
   const category = fitCategory(gender, params.category);
   const filter = { gender, category, state, playedSince: getPlayedSince(played) };
-  const hasBand = getRatingBands(gender).some((band) => band.category === category);
+  const hasBand = hasRatingBand(gender, category);
 
-  function changeList(changes: Partial<typeof params>): void {
+  function changeList(changes: Partial<DivisionsParams>): void {
     setParams({ ...changes, row: undefined });
   }
 

@@ -1,4 +1,4 @@
-import { getAbsoluteDivisions, type AbsoluteDivision, type Gender } from "@set-a-set/domain";
+import { fitAbsoluteDivision, getAbsoluteDivisions, type Gender } from "@set-a-set/domain";
 import { ChipRow, Column, LetterChips, View, ViewTabs, XStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,23 +16,22 @@ import { getPlayedSince, RecentPlayFilter } from "./recent-play";
 import { RisersList } from "./risers-list";
 import { StandingsList } from "./standings-list";
 
-function fitDivision(gender: Gender, division: AbsoluteDivision): AbsoluteDivision {
-  return getAbsoluteDivisions(gender).includes(division) ? division : "A";
-}
-
 export function RankingScreen(): ReactNode {
   const { t } = useTranslation(["ranking", "common"]);
   const [params, setParams] = useRouteParams(rankingParamsSchema);
   const { view, gender, state, row } = params;
   const played = view === "rating" ? params.played : undefined;
-  const division = view === "absolute" ? fitDivision(gender, params.division) : undefined;
+  const division = view === "absolute" ? fitAbsoluteDivision(gender, params.division) : undefined;
 
   function changeList(changes: Partial<RankingParams>): void {
     setParams({ ...changes, row: undefined });
   }
 
   function handleGenderChange(nextGender: Gender): void {
-    changeList({ gender: nextGender, division: division && fitDivision(nextGender, division) });
+    changeList({
+      gender: nextGender,
+      division: division && fitAbsoluteDivision(nextGender, division),
+    });
   }
 
   const controls = (

@@ -11,4 +11,4 @@ export function createOptionalParam<Value>(
 
 export const integerParamSchema = v.pipe(v.string(), v.digits(), v.toNumber(), v.safeInteger());
 
-export const athleteIdParamSchema = v.pipe(v.string(), v.regex(/^[1-9]\d{0,8}$/));
+export const athleteIdParamSchema = v.pipe(v.string(), v.regex(/^[1-9]\d{0,9}$/));

@@ -16,3 +16,8 @@ export interface AbsoluteRankingEntry {
 export function getAbsoluteDivisions(gender: Gender): readonly AbsoluteDivision[] {
   return gender === "M" ? ABSOLUTE_DIVISIONS : WOMEN_DIVISIONS;
 }
+
+/** Returns `division`, or "A" when `gender` does not have it. */
+export function fitAbsoluteDivision(gender: Gender, division: AbsoluteDivision): AbsoluteDivision {
+  return getAbsoluteDivisions(gender).includes(division) ? division : "A";
+}

@@ -34,6 +34,10 @@ export function isHigherCategory(category: Category, other: Category): boolean {
   return CATEGORIES.indexOf(category) < CATEGORIES.indexOf(other);
 }
 
+export function hasRatingBand(gender: Gender, category: Category): boolean {
+  return MIN_RATINGS[gender][category] !== undefined;
+}
+
 /** Returns the bands of `gender`, highest first. */
 export function getRatingBands(gender: Gender): RatingBand[] {
   return getCategories(gender).flatMap((category) => {

@@ -19,7 +19,7 @@ export interface GroupResult {
   points: Tally | null;
 }
 
-const MATCH_POINTS = { win: 2, playedLoss: 1, walkoverLoss: 0 };
+const MATCH_POINTS = { win: 2, playedLoss: 1, forfeit: 0 };
 const DEFAULT_SETS_TO_WIN = 3;
 
 export function sumTallies(tallies: readonly Tally[]): Tally {
@@ -37,11 +37,19 @@ function reverseTally({ won, lost }: Tally): Tally {
   return { won: lost, lost: won };
 }
 
+/** A flagged score can hold any number of sets, so only valid ones are read. */
 function inferSetsToWin(matches: readonly Match[]): number {
   const setCounts = matches
-    .filter((match) => !match.walkover)
+    .filter((match) => !match.walkover && !match.flagged)
     .map((match) => Math.max(match.setsA, match.setsB));
   return Math.max(0, ...setCounts) || DEFAULT_SETS_TO_WIN;
+}
+
+/** Whether the loser gave a walkover or retired, between two sets or during one. */
+function isForfeit({ match, setsFor, sets }: AthleteMatch, setsToWin: number): boolean {
+  if (match.walkover || setsFor < setsToWin) return true;
+  const winningSet = sets.filter((set) => set.pointsFor > set.pointsAgainst)[setsToWin - 1];
+  return winningSet !== undefined && winningSet.pointsFor < POINTS_TO_WIN_SET;
 }
 
 function countWinnerPoints(win: AthleteMatch, setsToWin: number): Tally | null {
@@ -76,7 +84,7 @@ export function listGroupResults(matches: readonly Match[]): GroupResult[] {
         entrantKey: loserKey,
         opponentKey: winnerKey,
         isWin: false,
-        matchPoints: match.walkover ? MATCH_POINTS.walkoverLoss : MATCH_POINTS.playedLoss,
+        matchPoints: isForfeit(win, setsToWin) ? MATCH_POINTS.forfeit : MATCH_POINTS.playedLoss,
         sets: reverseTally(sets),
         points: points && reverseTally(points),
       },

@@ -25,6 +25,26 @@ describe("match points", () => {
       "3 A",
     ]);
   });
+
+  test.each([
+    ["a retirement between sets", 0, "11-5 5-11"],
+    ["a retirement during a set", 0, "11-5 11-5 7-3"],
+    ["a loss with a mistyped set", 1, "11-5 1-0 11-10"],
+  ])("for %s are %i", (_description, expected, score) => {
+    const rows = buildGroupTable([
+      createResult("A", "B"),
+      createResult("A", "C", { score, winnerSide: "A" }),
+    ]);
+    expect(rows.find(({ entrant }) => entrant.id === "C")?.matchPoints).toBe(expected);
+  });
+});
+
+test("a flagged score with an extra set does not lengthen the group's other matches", () => {
+  const [winner] = buildGroupTable([
+    createResult("A", "B"),
+    createResult("C", "D", { score: "11-5 11-5 11-5 1-0" }),
+  ]);
+  expect(winner).toMatchObject({ entrant: { id: "A" }, sets: { won: 3, lost: 0 } });
 });
 
 test("a walkover counts as many sets as the group's played matches need", () => {

@@ -1,6 +1,7 @@
 import type { CalendarDay } from "../calendar/calendar-day";
 import type { AthleteMatch } from "../matches/athlete-match";
-import { calculateStatistic, countMedals, type StatisticName } from "../statistics/statistics";
+import { countMedals } from "../statistics/medals";
+import { calculateStatistic, type StatisticName } from "../statistics/statistics";
 import type { Medal } from "./competition-summary";
 import { getHeadToHead } from "./head-to-head";
 import { filterBySeason } from "./history";

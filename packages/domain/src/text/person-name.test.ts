@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { formatPersonName } from "./person-name";
+import { formatPersonName, shortenPersonName } from "./person-name";
 
 test.each([
   ["JOÃO  PEDRO DA SILVA ", "João Pedro da Silva"],
@@ -18,4 +18,16 @@ test("formatting is idempotent", () => {
       expect(formatPersonName(formatPersonName(text))).toBe(formatPersonName(text));
     }),
   );
+});
+
+test.each([
+  ["João Pedro da Silva", "João Silva"],
+  ["Ana Souza", "Ana Souza"],
+  ["Ana", "Ana"],
+  ["Carlos Alberto de Lima Júnior", "Carlos Lima Júnior"],
+  ["Carlos Alberto Lima Jr.", "Carlos Lima Jr."],
+  ["Otávio Reis Lacerda II", "Otávio Lacerda II"],
+  ["Paulo Neto", "Paulo Neto"],
+])("shortenPersonName reduces %s to %s", (name, expected) => {
+  expect(shortenPersonName(name)).toBe(expected);
 });
