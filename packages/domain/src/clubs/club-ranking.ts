@@ -35,13 +35,12 @@ function rateClub({ club, athletes }: ClubRoster, gender: Gender): Omit<ClubStan
   return { club, athleteCount: members.length, meanRating };
 }
 
-/** Ranks the clubs that have an active athlete of the gender. Unranked clubs come last. */
-export function rankClubs(
-  directory: Directory,
+function createClubRanking(
+  rosters: Iterable<ClubRoster>,
   { gender, state }: ClubRankingQuery,
 ): ClubStanding[] {
   const getNextRank = createRankCounter();
-  return [...directory.clubIndex.rostersById.values()]
+  return [...rosters]
     .filter(({ club }) => !state || club.state === state)
     .map((roster) => rateClub(roster, gender))
     .filter(({ athleteCount }) => athleteCount > 0)
@@ -55,4 +54,16 @@ export function rankClubs(
       ...row,
       position: row.meanRating === null ? null : getNextRank(row.meanRating),
     }));
+}
+
+/** Ranks the clubs that have an active athlete of the gender. Unranked clubs come last. */
+export function rankClubs(
+  { clubIndex, clubRankingCache }: Directory,
+  query: ClubRankingQuery,
+): ClubStanding[] {
+  const key = `${query.gender}/${query.state}`;
+  const ranking =
+    clubRankingCache.get(key) ?? createClubRanking(clubIndex.rostersById.values(), query);
+  clubRankingCache.set(key, ranking);
+  return ranking;
 }

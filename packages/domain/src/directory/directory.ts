@@ -1,8 +1,8 @@
 import type { AbsoluteRankingEntry } from "../athletes/absolute-ranking";
 import type { AthleteRow } from "../athletes/athlete";
 import type { Gender } from "../athletes/categories";
-import type { Club } from "../athletes/club";
 import { ClubIndex } from "../clubs/club-index";
+import type { ClubStanding } from "../clubs/club-ranking";
 import { groupBy } from "../collections/group-by";
 import { decodeAbsoluteRanking, decodeAthlete, type DirectoryPayload } from "./directory-payload";
 import { createRankCounter } from "./rank-counter";
@@ -15,9 +15,6 @@ export interface Directory {
   /** Ordered by rating, name and id. */
   athletes: readonly AthleteRow[];
   athletesById: ReadonlyMap<string, AthleteRow>;
-  /** The active athletes of each gender, in the order of `athletes`. */
-  activeAthletes: Record<Gender, readonly AthleteRow[]>;
-  clubsById: ReadonlyMap<string, Club>;
   /** Ordered by position. */
   absoluteRankings: readonly AbsoluteRankingEntry[];
   absoluteRankingsByAthleteId: ReadonlyMap<string, AbsoluteRankingEntry[]>;
@@ -25,6 +22,8 @@ export interface Directory {
   /** Its athlete indexes are indexes into `athletes`. */
   searchIndex: SearchIndex;
   clubIndex: ClubIndex;
+  /** Filled by `rankClubs`. */
+  clubRankingCache: Map<string, ClubStanding[]>;
 }
 
 const BATCH_SIZE = 1500;
@@ -64,13 +63,12 @@ export async function buildDirectory(
     dataVersion: payload.dataVersion,
     athletes,
     athletesById,
-    activeAthletes,
-    clubsById,
     absoluteRankings,
     absoluteRankingsByAthleteId: groupBy(absoluteRankings, (entry) => entry.athleteId),
     rankedLists: new RankedLists(activeAthletes),
     searchIndex,
     clubIndex,
+    clubRankingCache: new Map(),
   };
 }
 

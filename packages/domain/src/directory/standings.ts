@@ -1,8 +1,7 @@
 import type { AthleteRow } from "../athletes/athlete";
-import type { Gender } from "../athletes/categories";
-import type { AthleteFilter } from "./athlete-filter";
 import { readCell } from "./columns";
 import type { Directory } from "./directory";
+import type { RankedListFilter } from "./ranked-lists";
 
 export const PAGE_SIZE = 50;
 
@@ -12,23 +11,28 @@ export interface PageQuery {
 }
 
 /** A division when `category` is set, else the national ranking. */
-export interface StandingsQuery extends AthleteFilter, PageQuery {
-  gender: Gender;
-}
+export interface StandingsQuery extends RankedListFilter, PageQuery {}
 
-export interface StandingRow extends AthleteRow {
+interface Position {
   /** Rank within the filtered list. */
   position: number;
   /** Positions gained since last week; null for an athlete who is new to the list. */
   positionChange: number | null;
 }
 
-export interface AthletePage<Row extends AthleteRow = StandingRow> {
+export interface Standing extends Position {
+  athlete: AthleteRow;
+}
+
+export interface StandingRow extends Position, AthleteRow {}
+
+export interface AthletePage<Row = StandingRow> {
   total: number;
   athletes: Row[];
 }
 
-export function listStandings(directory: Directory, query: StandingsQuery): AthletePage {
+/** Returns one page whose items refer to the directory's rows, without copying them. */
+export function findStandings(directory: Directory, query: StandingsQuery): AthletePage<Standing> {
   const { offset = 0, limit = PAGE_SIZE } = query;
   const { athletes, positions, getPreviousPosition } = directory.rankedLists.getList(query);
   return {
@@ -37,7 +41,19 @@ export function listStandings(directory: Directory, query: StandingsQuery): Athl
       const position = readCell(positions, offset + index);
       const previousPosition = getPreviousPosition(athlete);
       const positionChange = previousPosition === undefined ? null : previousPosition - position;
-      return { position, positionChange, ...athlete };
+      return { position, positionChange, athlete };
     }),
+  };
+}
+
+export function listStandings(directory: Directory, query: StandingsQuery): AthletePage {
+  const { total, athletes: standings } = findStandings(directory, query);
+  return {
+    total,
+    athletes: standings.map(({ position, positionChange, athlete }) => ({
+      position,
+      positionChange,
+      ...athlete,
+    })),
   };
 }
