@@ -1,7 +1,6 @@
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
-import { getRequestListener } from "@hono/node-server";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { createApp } from "./app";
+import { createRequestHandler } from "./app";
 import { PollingStore } from "./data/polling-store";
 import { listen } from "./http/listen";
 import { createRouter } from "./http/router";
@@ -109,9 +108,9 @@ test("an unexpected error gives a 500 whose cause is only in the log", async () 
     throw new Error("failure in /srv/private");
   });
   const store = new PollingStore(api.database, logger);
-  const app = createApp(routes, { store, logger, clock: () => new Date() });
+  const handleRequest = createRequestHandler(routes, { store, logger, clock: () => new Date() });
 
-  const { port, close } = await listen(getRequestListener(app.fetch), 0, "127.0.0.1");
+  const { port, close } = await listen(handleRequest, 0, "127.0.0.1");
   onTestFinished(close);
 
   const response = await fetch(`http://127.0.0.1:${port}/api/broken`);

@@ -1,11 +1,12 @@
+import { getRequestListener, RequestError } from "@hono/node-server";
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import { Hono, type Context } from "hono";
 import type { Logger } from "pino";
 import type { DatasetStore } from "./data/dataset-store";
-import { ApiError } from "./http/api-error";
-import { negotiateEncoding, sendBody } from "./http/encoded-body";
+import { ApiError, toApiError } from "./http/api-error";
+import type { RequestHandler } from "./http/listen";
 import type { ApiEnv } from "./http/router";
-import { encodeJson } from "./http/send-json";
+import { sendJson } from "./http/send-json";
 import { serveCachedResponses } from "./middleware/cached-responses";
 import { DEFAULT_RATE_LIMIT_PER_MINUTE, limitRate } from "./middleware/rate-limit";
 import { rejectWrites } from "./middleware/read-only";
@@ -38,7 +39,7 @@ const OPENAPI_HEADER = {
 };
 
 function sendError(error: Error, context: Context): Response {
-  const apiError = error instanceof ApiError ? error : new ApiError(500, "Internal server error");
+  const apiError = toApiError(error);
   if (apiError.status === 503) context.header("retry-after", "5");
   return context.json(apiError.toBody(), apiError.status, { "cache-control": "no-store" });
 }
@@ -47,8 +48,20 @@ function sendNotFound(context: Context): Response {
   return sendError(new ApiError(404, "Path not found"), context);
 }
 
+/** Answers a request that never reaches Hono, such as one with an invalid Host header. */
+function sendAdapterError(error: unknown): Response {
+  const apiError =
+    error instanceof RequestError
+      ? new ApiError(400, "Invalid URL or Host header")
+      : toApiError(error);
+  return Response.json(apiError.toBody(), { status: apiError.status });
+}
+
 /** Serves `routes` under /api and the web app at /, both behind all the middleware. */
-export function createApp(routes: OpenAPIHono<ApiEnv>, options: AppOptions): Hono<ApiEnv> {
+export function createRequestHandler(
+  routes: OpenAPIHono<ApiEnv>,
+  options: AppOptions,
+): RequestHandler {
   const { store, logger, clock, webApp } = options;
   const { rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE, trustedProxies = [] } = options;
   const openApiDocument = routes.getOpenAPI31Document(OPENAPI_HEADER);
@@ -65,13 +78,11 @@ export function createApp(routes: OpenAPIHono<ApiEnv>, options: AppOptions): Hon
   });
 
   app.route("/api", routes);
-  app.get("/api/openapi.json", async (context) =>
-    sendBody(context, await encodeJson(openApiDocument, negotiateEncoding(context))),
-  );
+  app.get("/api/openapi.json", (context) => sendJson(context, openApiDocument));
   app.get("/api/*", sendNotFound);
   if (webApp) app.get("*", serveWebApp(webApp));
 
   app.notFound(sendNotFound);
   app.onError(sendError);
-  return app;
+  return getRequestListener(app.fetch, { errorHandler: sendAdapterError });
 }

@@ -1,8 +1,7 @@
 import { isIPv6 } from "node:net";
-import { getRequestListener } from "@hono/node-server";
 import type { Database } from "@set-a-set/database";
 import { apiRoutes } from "./api-routes";
-import { createApp, type AppOptions } from "./app";
+import { createRequestHandler, type AppOptions } from "./app";
 import { PollingStore } from "./data/polling-store";
 import { listen, type HttpServer } from "./http/listen";
 import { loadWebApp } from "./web/web-app";
@@ -35,10 +34,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { database, logger, host, webDirectory } = options;
   const store = new PollingStore(database, logger);
   const webApp = webDirectory === undefined ? undefined : await loadWebApp(webDirectory);
-  const app = createApp(apiRoutes, { ...options, store, webApp });
+  const handleRequest = createRequestHandler(apiRoutes, { ...options, store, webApp });
 
   await store.refresh();
-  const httpServer = await listen(getRequestListener(app.fetch), options.port, host);
+  const httpServer = await listen(handleRequest, options.port, host);
   store.startPolling(options.pollIntervalMs ?? DEFAULT_POLL_INTERVAL_MS);
 
   const hostname = host ?? "127.0.0.1";

@@ -1,8 +1,8 @@
 import { findClubProfile, type ClubProfile, type Match } from "@set-a-set/domain";
 import { sql } from "kysely";
 import { ApiError } from "../http/api-error";
-import { selectRows, type Dataset } from "./dataset";
-import { toMatch } from "./matches";
+import type { Dataset } from "./dataset";
+import { buildMatchQuery, loadMatches } from "./matches";
 
 export const CLUB_MATCH_COUNT = 50;
 
@@ -13,17 +13,11 @@ export function requireClubProfile({ directory }: Dataset, clubId: string): Club
 }
 
 /** Loads the newest matches of a club's roster, which has no hidden athlete. */
-export async function loadClubMatches(dataset: Dataset, profile: ClubProfile): Promise<Match[]> {
+export function loadClubMatches(dataset: Dataset, profile: ClubProfile): Promise<Match[]> {
   const athleteIds = profile.athletes.map((athlete) => Number(athlete.id));
   const anyMember = sql<number>`any(${athleteIds})`;
-  const query = dataset.database
-    .selectFrom("matches")
-    .selectAll()
+  const query = buildMatchQuery(dataset.database)
     .where((builder) => builder.or({ athlete_a_id: anyMember, athlete_b_id: anyMember }))
-    .orderBy("date", "desc")
-    .orderBy("play_order", "desc")
-    .orderBy("id", "desc")
     .limit(CLUB_MATCH_COUNT);
-  const rows = await selectRows(dataset, query);
-  return rows.map((row) => toMatch(row, dataset));
+  return loadMatches(dataset, query);
 }

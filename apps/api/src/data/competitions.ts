@@ -1,7 +1,7 @@
 import type { Competition, Match } from "@set-a-set/domain";
 import { ApiError } from "../http/api-error";
-import { selectRows, type Dataset } from "./dataset";
-import { buildMatchQuery, toMatch } from "./matches";
+import type { Dataset } from "./dataset";
+import { buildMatchQuery, loadMatches, type MatchQuery } from "./matches";
 
 export function requireCompetition(dataset: Dataset, competitionId: string): Competition {
   const competition = dataset.competitionsById.get(competitionId);
@@ -9,17 +9,23 @@ export function requireCompetition(dataset: Dataset, competitionId: string): Com
   return competition;
 }
 
-/** Loads the matches of `eventCategory`, or those with no category when it is undefined. */
-export async function loadEventCategoryMatches(
+function buildCompetitionMatchQuery({ database }: Dataset, { id }: Competition): MatchQuery {
+  return buildMatchQuery(database).where("competition_id", "=", id);
+}
+
+export function loadCompetitionMatches(
   dataset: Dataset,
   competition: Competition,
-  eventCategory: string | undefined,
 ): Promise<Match[]> {
-  const matches = buildMatchQuery(dataset.database, { competitionId: competition.id });
-  const query =
-    eventCategory === undefined
-      ? matches.where("event_category", "is", null)
-      : matches.where("event_category", "=", eventCategory);
-  const rows = await selectRows(dataset, query);
-  return rows.map((row) => toMatch(row, dataset));
+  return loadMatches(dataset, buildCompetitionMatchQuery(dataset, competition));
+}
+
+/** Loads the matches of `eventCategory`, or those with no category when it is null. */
+export function loadEventCategoryMatches(
+  dataset: Dataset,
+  competition: Competition,
+  eventCategory: string | null,
+): Promise<Match[]> {
+  const query = buildCompetitionMatchQuery(dataset, competition);
+  return loadMatches(dataset, query.where("event_category", "is not distinct from", eventCategory));
 }

@@ -1,20 +1,23 @@
 import type { Database } from "@set-a-set/database";
 import type { AthleteRow, Competition, Directory } from "@set-a-set/domain";
-import { sql, type Expression, type RawBuilder } from "kysely";
+import type { AliasableExpression } from "kysely";
 import { ApiError } from "../http/api-error";
 import type { EncodedBody, Encoding } from "../http/encoded-body";
-import type { ResponseCache, RowJsonCache } from "../http/response-cache";
+import type { RowJsonCache } from "../http/list-json";
+import type { ResponseCache } from "../http/response-cache";
 
 /** What the server holds in memory for one data version. */
 export interface Dataset {
-  /** Builds queries; run them with `selectRows`, which checks the data version. */
+  /** Builds queries; run them with `selectJson`, which checks the data version. */
   database: Database;
   /** Has no hidden athlete. */
   directory: Directory;
   hiddenAthleteIds: ReadonlySet<number>;
+  /** `foldOuterWords` of each hidden athlete's name. */
+  hiddenNames: ReadonlySet<string>;
   competitionsById: ReadonlyMap<string, Competition>;
   responseCache: ResponseCache;
-  rowJsonById: RowJsonCache;
+  rowJsonCache: RowJsonCache;
   /** Returns the serialized DirectoryPayload, compressed at most once for each `encoding`. */
   getDirectoryBody: (encoding: Encoding) => Promise<EncodedBody>;
 }
@@ -26,22 +29,24 @@ export function createUnavailableError(cause?: unknown): ApiError {
   return new ApiError(503, "The database is unavailable; retry shortly", { cause });
 }
 
-/** Selects the rows of `query` as one JSON array, which Node parses faster than pg parses rows. */
-export function aggregateRows<Row>(query: Expression<Row>): RawBuilder<Row[]> {
-  return sql`(select coalesce(json_agg(result), '[]') from ${query} as result)`;
-}
-
-/** Runs `query` and reads the data version in one statement, and so in one database snapshot. */
-export async function selectRows<Row>(dataset: Dataset, query: Expression<Row>): Promise<Row[]> {
-  const { version, rows } = await dataset.database
+/**
+ * Selects `expression` and the data version in one statement, and so in one database snapshot.
+ * Rows come as JSON, which Node also parses faster than pg parses rows.
+ */
+export async function selectJson<Value>(
+  dataset: Dataset,
+  expression: AliasableExpression<Value>,
+): Promise<Value> {
+  const { version, value } = await dataset.database
     .selectFrom("data_version")
-    .select(["version", aggregateRows(query).as("rows")])
+    .select(["version", expression.as("value")])
+    .$castTo<{ version: string; value: Value }>()
     .executeTakeFirstOrThrow()
     .catch((cause: unknown) => {
       throw createUnavailableError(cause);
     });
   if (version !== dataset.directory.dataVersion) throw new StaleDatasetError();
-  return rows;
+  return value;
 }
 
 /** Returns the row of `athleteId`. An unknown and a hidden athlete give the same 404. */

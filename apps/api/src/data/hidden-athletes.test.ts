@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, onTestFinished, test } from "vitest";
 import { BRUNO, CARLOS, JOAO } from "../test/sample-data";
 import { SAMPLE_PATHS } from "../test/sample-paths";
 import { shareTestServer } from "../test/test-server";
@@ -61,6 +61,21 @@ test("an opponent keeps the same record", async () => {
 test("the ranking leaves no gap where the hidden athlete was", async () => {
   const { athletes } = await api.getJson("/ranking?gender=M");
   expect(athletes.map(({ nationalRank }) => nationalRank)).toEqual([1, 2, 3]);
+});
+
+test("a side with only a hidden athlete's first and last name is masked", async () => {
+  const setName = (name: string) =>
+    api.publish(async (transaction) => {
+      await transaction
+        .updateTable("matches")
+        .set({ name_a: name })
+        .where("id", "=", "name-only")
+        .execute();
+    });
+  await setName("CARLOS D'AVILA");
+  onTestFinished(() => setName("Pedro Visitante"));
+  const { matches } = await api.getJson(`/athletes/${JOAO}/matches`);
+  expect(matches.at(-1)).toMatchObject({ id: "name-only", athleteA: MASKED_SIDE });
 });
 
 test("a hidden number masks a side that is on no rating list", async () => {

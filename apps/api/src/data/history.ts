@@ -1,29 +1,50 @@
+import type { Database, Schema } from "@set-a-set/database";
 import {
   createSnapshots,
   type AthleteHistory,
   type AthleteRow,
   type RatingSnapshot,
+  type WeeklyRating,
 } from "@set-a-set/domain";
-import { selectRows, type Dataset } from "./dataset";
-import { loadMatches } from "./matches";
+import type { SelectQueryBuilder } from "kysely";
+import { jsonArrayFrom, jsonBuildObject } from "kysely/helpers/postgres";
+import { selectJson, type Dataset } from "./dataset";
+import { toMatch } from "./match-row";
+import { buildAthleteMatchQuery } from "./matches";
 
-/** Loads every snapshot of `athlete`, oldest first. */
-export async function loadSnapshots(
-  dataset: Dataset,
-  athlete: AthleteRow,
-): Promise<RatingSnapshot[]> {
-  const query = dataset.database
+/** Selects every weekly rating of `athleteId`, oldest first. */
+export function buildRatingQuery(
+  database: Database,
+  athleteId: string,
+): SelectQueryBuilder<Schema, "rating_snapshots", WeeklyRating> {
+  return database
     .selectFrom("rating_snapshots")
     .select(["week_start as weekStart", "rating", "category"])
-    .where("athlete_id", "=", Number(athlete.id))
+    .where("athlete_id", "=", Number(athleteId))
     .orderBy("week_start");
-  return createSnapshots(athlete.id, await selectRows(dataset, query));
+}
+
+export async function loadSnapshots(
+  dataset: Dataset,
+  { id }: AthleteRow,
+): Promise<RatingSnapshot[]> {
+  const ratings = await selectJson(dataset, jsonArrayFrom(buildRatingQuery(dataset.database, id)));
+  return createSnapshots(id, ratings);
 }
 
 export async function loadHistory(dataset: Dataset, athlete: AthleteRow): Promise<AthleteHistory> {
-  // Matches can take megabytes, so they load last and never wait in memory for another query.
-  const snapshots = await loadSnapshots(dataset, athlete);
-  const matches = await loadMatches(dataset, { athleteId: athlete.id });
-  const absoluteRankings = dataset.directory.absoluteRankingsByAthleteId.get(athlete.id) ?? [];
-  return { athlete, absoluteRankings, matches, snapshots };
+  const { database, directory } = dataset;
+  const { matchRows, ratings } = await selectJson(
+    dataset,
+    jsonBuildObject({
+      matchRows: jsonArrayFrom(buildAthleteMatchQuery(database, athlete.id)),
+      ratings: jsonArrayFrom(buildRatingQuery(database, athlete.id)),
+    }),
+  );
+  return {
+    athlete,
+    absoluteRankings: directory.absoluteRankingsByAthleteId.get(athlete.id) ?? [],
+    matches: matchRows.map((row) => toMatch(row, dataset)),
+    snapshots: createSnapshots(athlete.id, ratings),
+  };
 }

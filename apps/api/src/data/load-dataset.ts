@@ -3,6 +3,7 @@ import type { Database } from "@set-a-set/database";
 import {
   buildDirectory,
   encodeDirectory,
+  foldOuterWords,
   type AbsoluteRankingEntry,
   type Club,
   type Competition,
@@ -10,14 +11,17 @@ import {
   type DirectoryRecord,
 } from "@set-a-set/domain";
 import { sql } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
 import {
   encodeBody,
   HIGH_COMPRESSION,
   type EncodedBody,
   type Encoding,
 } from "../http/encoded-body";
-import { createResponseCache, createRowJsonCache } from "../http/response-cache";
-import { aggregateRows, type Dataset } from "./dataset";
+import { createRowJsonCache } from "../http/list-json";
+import { createResponseCache } from "../http/response-cache";
+import { serializeJson } from "../http/send-json";
+import type { Dataset } from "./dataset";
 
 // Keeps each statement far below the query timeout at any table size.
 const ATHLETE_BATCH_SIZE = 2000;
@@ -45,7 +49,7 @@ async function loadAthleteBatch(database: Database, afterId: number): Promise<Di
     .orderBy("athletes.id")
     .limit(ATHLETE_BATCH_SIZE);
   const { rows } = await database
-    .selectNoFrom(aggregateRows(query).as("rows"))
+    .selectNoFrom(jsonArrayFrom(query).as("rows"))
     .executeTakeFirstOrThrow();
   return rows;
 }
@@ -88,7 +92,7 @@ function loadCompetitions(database: Database): Promise<Competition[]> {
 }
 
 function createDirectoryEncoder(payload: DirectoryPayload): Dataset["getDirectoryBody"] {
-  const json = Buffer.from(JSON.stringify(payload));
+  const json = serializeJson(payload);
   const bodies: Partial<Record<Encoding, Promise<EncodedBody>>> = {};
   return (encoding) => (bodies[encoding] ??= encodeBody(json, encoding, HIGH_COMPRESSION));
 }
@@ -112,7 +116,8 @@ export async function loadDataset(database: Database): Promise<Dataset> {
         competitions: await loadCompetitions(transaction),
         hiddenAthletes: await transaction
           .selectFrom("hidden_athletes")
-          .select("athlete_id")
+          .leftJoin("athletes", "athletes.id", "athlete_id")
+          .select(["athlete_id", "name"])
           .execute(),
       };
     });
@@ -121,9 +126,10 @@ export async function loadDataset(database: Database): Promise<Dataset> {
     database,
     directory: await buildDirectory(payload, setImmediate),
     hiddenAthleteIds: new Set(hiddenAthletes.map((row) => row.athlete_id)),
+    hiddenNames: new Set(hiddenAthletes.flatMap(({ name }) => (name ? foldOuterWords(name) : []))),
     competitionsById: new Map(competitions.map((competition) => [competition.id, competition])),
     responseCache: createResponseCache(),
-    rowJsonById: createRowJsonCache(),
+    rowJsonCache: createRowJsonCache(),
     getDirectoryBody: createDirectoryEncoder(payload),
   };
 }

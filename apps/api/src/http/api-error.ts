@@ -27,3 +27,8 @@ export class ApiError extends Error {
     return { error: { code: ERROR_CODES[this.status], message: this.message } };
   }
 }
+
+/** Hides the message of an unexpected `error` from the client. */
+export function toApiError(error: unknown): ApiError {
+  return error instanceof ApiError ? error : new ApiError(500, "Internal server error");
+}

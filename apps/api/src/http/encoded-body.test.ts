@@ -1,6 +1,6 @@
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { expect, test } from "vitest";
-import { encodeBody, FAST_COMPRESSION } from "./encoded-body";
+import { encodeBody } from "./encoded-body";
 import { createResponseCache } from "./response-cache";
 
 const MEGABYTE = 1024 * 1024;
@@ -10,18 +10,18 @@ test.each([
   ["gzip", gunzipSync],
 ] as const)("a large body survives %s on the thread pool", async (encoding, decode) => {
   const content = Buffer.alloc(MEGABYTE, "Conceição ");
-  const { bytes } = await encodeBody(content, encoding, FAST_COMPRESSION);
+  const { bytes } = await encodeBody(content, encoding);
   expect(decode(bytes).equals(content)).toBe(true);
 });
 
 test("a body retains no more memory than its length", async () => {
-  const { bytes } = await encodeBody(Buffer.alloc(5000, "a"), "gzip", FAST_COMPRESSION);
+  const { bytes } = await encodeBody(Buffer.alloc(5000, "a"), "gzip");
   expect(bytes.buffer.byteLength).toBe(bytes.length);
 });
 
 test("the response cache evicts by size", async () => {
   const cache = createResponseCache();
-  const body = await encodeBody(Buffer.alloc(MEGABYTE), "identity", FAST_COMPRESSION);
+  const body = await encodeBody(Buffer.alloc(MEGABYTE), "identity");
   for (let index = 0; index < 100; index += 1) cache.set(String(index), body);
   expect(cache.size).toBeLessThan(25);
   expect(cache.has("99")).toBe(true);

@@ -22,6 +22,8 @@ test.each([
   ["category", "/divisions?gender=M"],
   ["category", "/divisions?gender=M&category=P"],
   ["category", "/divisions?gender=F&category=K"],
+  ["category", "/ranking/risers?gender=F&category=K"],
+  ["category", `/ranking/location?gender=F&category=K&athleteId=${JOAO}`],
   ["limit", "/search?q=ana&limit=101"],
   ["q", `/search?q=${"a".repeat(101)}`],
   ["ids", "/athletes"],
@@ -61,6 +63,16 @@ test.each(["POST", "PUT", "PATCH", "DELETE", "OPTIONS"])("405 for %s", async (me
   expect(response.status).toBe(405);
   expect(response.headers.get("allow")).toBe("GET, HEAD");
   expect(await response.json()).toMatchObject({ error: { code: "method_not_allowed" } });
+});
+
+test.each([
+  ["a backslash in the path", "/api/athletes/1\\2", {}],
+  ["an encoded dot segment", "/api/athletes/%2e%2e", {}],
+  ["an invalid Host header", "/api/health", { host: "a b" }],
+])("400 with the JSON error for %s", async (_, path, headers) => {
+  const { status, body } = await api.requestRaw(path, { headers });
+  expect(status).toBe(400);
+  expect(JSON.parse(body.toString())).toMatchObject({ error: { code: "bad_request" } });
 });
 
 test("431 for a URL over 16 KiB", async () => {

@@ -1,31 +1,38 @@
-import type { AthletePage, SearchResult } from "@set-a-set/domain";
-import type { Dataset } from "../data/dataset";
+import type { AthletePage, AthleteRow, SearchResult, Standing } from "@set-a-set/domain";
+import { LRUCache } from "lru-cache";
 
-// JSON.stringify is the largest cost of a list, and a row is the same in every list. These
-// functions give its result, but serialize each row once for each data version.
+// A row is the same in every list, so these functions serialize it once for each data version.
+// A cached row holds its UTF-8 bytes as a latin1 string, which joins and copies with no encoding.
 
-/** Returns the JSON of the row of `athleteId`, without the enclosing braces. */
-function serializeRowFields({ directory, rowJsonById }: Dataset, athleteId: string): string {
-  let json = rowJsonById.get(athleteId);
-  if (json === undefined) {
-    json = JSON.stringify(directory.athletesById.get(athleteId)).slice(1, -1);
-    rowJsonById.set(athleteId, json);
-  }
-  return json;
+export type RowJsonCache = LRUCache<AthleteRow, string>;
+
+const MAX_CACHED_ROWS = 50_000;
+
+/** Returns the JSON of `athlete` without the enclosing braces. */
+function serializeFields(athlete: AthleteRow): string {
+  return Buffer.from(JSON.stringify(athlete).slice(1, -1)).toString("latin1");
 }
 
-export function serializeStandings({ total, athletes }: AthletePage, dataset: Dataset): string {
-  const rows = athletes.map(
-    ({ id, position, positionChange }) =>
-      `{"position":${position},"positionChange":${positionChange},${serializeRowFields(dataset, id)}}`,
+export function createRowJsonCache(): RowJsonCache {
+  return new LRUCache({ max: MAX_CACHED_ROWS, memoMethod: serializeFields });
+}
+
+/** Returns the JSON of the page that `listStandings` gives for the same query. */
+export function serializeStandings(
+  { total, athletes: standings }: AthletePage<Standing>,
+  cache: RowJsonCache,
+): Buffer {
+  const rows = standings.map(
+    ({ position, positionChange, athlete }) =>
+      `{"position":${position},"positionChange":${positionChange},${cache.memo(athlete)}}`,
   );
-  return `{"total":${total},"athletes":[${rows.join(",")}]}`;
+  return Buffer.from(`{"total":${total},"athletes":[${rows.join(",")}]}`, "latin1");
 }
 
 export function serializeSearchResult(
   { athletes, truncated }: SearchResult,
-  dataset: Dataset,
-): string {
-  const rows = athletes.map(({ id }) => `{${serializeRowFields(dataset, id)}}`);
-  return `{"athletes":[${rows.join(",")}],"truncated":${truncated}}`;
+  cache: RowJsonCache,
+): Buffer {
+  const rows = athletes.map((athlete) => `{${cache.memo(athlete)}}`);
+  return Buffer.from(`{"athletes":[${rows.join(",")}],"truncated":${truncated}}`, "latin1");
 }

@@ -2,6 +2,8 @@ import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 
+export type RequestHandler = (...parameters: Parameters<RequestListener>) => Promise<void>;
+
 export interface HttpServer {
   port: number;
   /** Stops accepting connections and resolves once the requests in flight are answered. */
@@ -16,7 +18,7 @@ const SHUTDOWN_TIMEOUT_MS = 8000;
 const IDLE_CHECK_INTERVAL_MS = 25;
 
 export async function listen(
-  handleRequest: (...parameters: Parameters<RequestListener>) => Promise<void>,
+  handleRequest: RequestHandler,
   port: number,
   host?: string,
 ): Promise<HttpServer> {

@@ -2,11 +2,9 @@ import { LRUCache } from "lru-cache";
 import type { EncodedBody, Encoding } from "./encoded-body";
 
 export type ResponseCache = LRUCache<string, EncodedBody>;
-export type RowJsonCache = LRUCache<string, string>;
 
 const MAX_CACHE_BYTES = 24 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
-const MAX_CACHED_ROWS = 50_000;
 
 export function createCacheKey(url: string, encoding: Encoding): string {
   return `${encoding} ${url}`;
@@ -17,8 +15,4 @@ export function createResponseCache(): ResponseCache {
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: (body, key) => body.bytes.length + key.length + ENTRY_OVERHEAD_BYTES,
   });
-}
-
-export function createRowJsonCache(): RowJsonCache {
-  return new LRUCache({ max: MAX_CACHED_ROWS });
 }

@@ -1,20 +1,22 @@
+import type { HttpBindings } from "@hono/node-server";
 import { OpenAPIHono } from "@hono/zod-openapi";
 import { z } from "zod";
 import type { DatasetStore } from "../data/dataset-store";
 import { ApiError, ERROR_CODES, type ErrorBody, type ErrorStatus } from "./api-error";
 
 export interface ApiEnv {
+  Bindings: HttpBindings;
   Variables: { store: DatasetStore };
 }
 
-interface JsonResponse<Body> {
+interface ResponseDescription<Body> {
   description: string;
   content: { "application/json": { schema: z.ZodType<Body> } };
 }
 
-type Responses<Body> = { 200: JsonResponse<Body> } & Record<
+type Responses<Body> = { 200: ResponseDescription<Body> } & Record<
   Exclude<ErrorStatus, 405>,
-  JsonResponse<ErrorBody>
+  ResponseDescription<ErrorBody>
 >;
 
 const errorSchema: z.ZodType<ErrorBody> = z
@@ -34,7 +36,10 @@ export function createRouter(): OpenAPIHono<ApiEnv> {
   });
 }
 
-function describeJson<Body>(description: string, schema: z.ZodType<Body>): JsonResponse<Body> {
+function describeJson<Body>(
+  description: string,
+  schema: z.ZodType<Body>,
+): ResponseDescription<Body> {
   return { description, content: { "application/json": { schema } } };
 }
 

@@ -26,6 +26,8 @@ export function createClientKeyResolver(
   const keysByAddress = new LRUCache<string, string>({ max: 256, memoMethod: toClientKey });
   return (request) => {
     const address = proxyAddress(request, isTrustedProxy);
-    return keysByAddress.memo(isIP(address) ? address : (request.socket.remoteAddress ?? ""));
+    const validAddress = isIP(address) ? address : request.socket.remoteAddress;
+    // A socket that the client has already reset has no address.
+    return validAddress === undefined ? "disconnected" : keysByAddress.memo(validAddress);
   };
 }

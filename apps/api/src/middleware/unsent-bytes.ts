@@ -28,8 +28,7 @@ export function limitUnsentBytes(
 
   return async (context, next) => {
     await next();
-    // `env` is undefined when the app is called without a socket. Node writes after this returns.
-    if (context.env && context.req.path !== sharedBodyPath)
-      setImmediate(trackResponse, context.env);
+    // Node writes the response after this returns.
+    if (context.req.path !== sharedBodyPath) setImmediate(trackResponse, context.env);
   };
 }

@@ -3,8 +3,8 @@ import { filterMatches, filterSnapshots, findAthletes } from "@set-a-set/domain"
 import { z } from "zod";
 import { requireAthlete } from "../data/dataset";
 import { loadHistory, loadSnapshots } from "../data/history";
-import { loadMatches } from "../data/matches";
-import { createProfile } from "../data/profile";
+import { buildAthleteMatchQuery, loadMatches } from "../data/matches";
+import { loadProfile } from "../data/profile";
 import { createRouter, describeResponses } from "../http/router";
 import { sendCachedJson } from "../http/send-json";
 import {
@@ -105,10 +105,9 @@ export const athleteRoutes = createRouter()
     })),
   )
   .openapi(profileRoute, (context) =>
-    sendCachedJson(context, async (dataset) => {
-      const athlete = requireAthlete(dataset, context.req.valid("param").id);
-      return createProfile(await loadHistory(dataset, athlete));
-    }),
+    sendCachedJson(context, (dataset) =>
+      loadProfile(dataset, requireAthlete(dataset, context.req.valid("param").id)),
+    ),
   )
   .openapi(ratingsRoute, (context) =>
     sendCachedJson(context, async (dataset) => {
@@ -120,7 +119,10 @@ export const athleteRoutes = createRouter()
   .openapi(matchesRoute, (context) =>
     sendCachedJson(context, async (dataset) => {
       const athlete = requireAthlete(dataset, context.req.valid("param").id);
-      const matches = await loadMatches(dataset, { athleteId: athlete.id });
+      const matches = await loadMatches(
+        dataset,
+        buildAthleteMatchQuery(dataset.database, athlete.id),
+      );
       return { matches: filterMatches(matches, context.req.valid("query")) };
     }),
   )

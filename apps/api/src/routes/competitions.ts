@@ -1,14 +1,17 @@
 import { createRoute } from "@hono/zod-openapi";
 import { createSeasonCalendar, summarizeEventCategories } from "@set-a-set/domain";
 import { z } from "zod";
-import { loadEventCategoryMatches, requireCompetition } from "../data/competitions";
-import { loadMatches } from "../data/matches";
+import {
+  loadCompetitionMatches,
+  loadEventCategoryMatches,
+  requireCompetition,
+} from "../data/competitions";
 import { ApiError } from "../http/api-error";
 import { createRouter, describeResponses } from "../http/router";
 import { sendCachedJson } from "../http/send-json";
 import { competitionSchema, eventCategorySchema } from "../schemas/competitions";
 import { matchSchema } from "../schemas/matches";
-import { createIntegerSchema, idParamsSchema, makeOptional } from "../schemas/parameters";
+import { idParamsSchema, makeOptional, seasonSchema } from "../schemas/parameters";
 
 const MAX_CATEGORY_LENGTH = 500;
 
@@ -24,7 +27,7 @@ const calendarRoute = createRoute({
   summary: "The competitions of one season, newest first, and the list of seasons",
   request: {
     query: z.object({
-      season: makeOptional(createIntegerSchema(1, 9999), "A calendar year; the latest by default."),
+      season: makeOptional(seasonSchema, "A calendar year; the latest by default."),
     }),
   },
   responses: describeResponses(
@@ -66,14 +69,14 @@ export const competitionRoutes = createRouter()
   .openapi(competitionRoute, (context) =>
     sendCachedJson(context, async (dataset) => {
       const competition = requireCompetition(dataset, context.req.valid("param").id);
-      const matches = await loadMatches(dataset, { competitionId: competition.id });
+      const matches = await loadCompetitionMatches(dataset, competition);
       return { competition, categories: summarizeEventCategories(matches) };
     }),
   )
   .openapi(categoryMatchesRoute, (context) =>
     sendCachedJson(context, async (dataset) => {
       const competition = requireCompetition(dataset, context.req.valid("param").id);
-      const { category } = context.req.valid("query");
+      const { category = null } = context.req.valid("query");
       const matches = await loadEventCategoryMatches(dataset, competition, category);
       if (matches.length === 0) throw new ApiError(404, "Category not found");
       return { competition, matches };

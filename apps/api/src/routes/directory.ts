@@ -1,7 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 import type { DirectoryPayload } from "@set-a-set/domain";
-import { negotiateEncoding } from "../http/encoded-body";
 import { createRouter, describeResponses } from "../http/router";
+import { negotiateEncoding } from "../http/send-body";
 import { sendEncodedJson } from "../http/send-json";
 import { directorySchema } from "../schemas/directory";
 

@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { countRecord, orientMatches } from "@set-a-set/domain";
 import { z } from "zod";
 import { requireAthlete } from "../data/dataset";
-import { loadMatches } from "../data/matches";
+import { buildAthleteMatchQuery, loadMatches } from "../data/matches";
 import { createRouter, describeResponses } from "../http/router";
 import { sendCachedJson } from "../http/send-json";
 import { matchSchema, winLossShape } from "../schemas/matches";
@@ -25,7 +25,8 @@ export const headToHeadRoutes = createRouter().openapi(headToHeadRoute, (context
     const { a, b } = context.req.valid("query");
     const athleteId = requireAthlete(dataset, a).id;
     const opponentId = requireAthlete(dataset, b).id;
-    const matches = await loadMatches(dataset, { athleteId, opponentId });
+    const query = buildAthleteMatchQuery(dataset.database, athleteId, opponentId);
+    const matches = await loadMatches(dataset, query);
     return { ...countRecord(orientMatches(matches, athleteId)), matches };
   }),
 );

@@ -13,6 +13,7 @@ import { sendCachedJson } from "../http/send-json";
 import { athleteRowShape } from "../schemas/athletes";
 import { clubStandingSchema } from "../schemas/clubs";
 import {
+  categoryOfGenderCheck,
   categorySchema,
   genderSchema,
   idSchema,
@@ -33,7 +34,10 @@ const locationRoute = createRoute({
   path: "/location",
   summary: "Where one athlete is in the ranking or in a division",
   request: {
-    query: listQuerySchema.omit({ offset: true, limit: true }).extend({ athleteId: idSchema }),
+    query: listQuerySchema
+      .omit({ offset: true, limit: true })
+      .extend({ athleteId: idSchema })
+      .check(categoryOfGenderCheck),
   },
   responses: describeResponses(
     z.object({
@@ -49,7 +53,7 @@ const risersRoute = createRoute({
   method: "get",
   path: "/risers",
   summary: "The active athletes who gained points this week, largest gain first",
-  request: { query: listQuerySchema },
+  request: { query: listQuerySchema.check(categoryOfGenderCheck) },
   responses: describeResponses(
     z.object({
       total: z.int(),

@@ -1,9 +1,9 @@
 import { createRoute } from "@hono/zod-openapi";
-import { listStandings } from "@set-a-set/domain";
+import { findStandings, type AthletePage } from "@set-a-set/domain";
 import { z } from "zod";
 import { serializeStandings } from "../http/list-json";
 import { createRouter, describeResponses } from "../http/router";
-import { sendCachedJson } from "../http/send-json";
+import { sendCachedContent } from "../http/send-json";
 import { standingsSchema } from "../schemas/athletes";
 import { standingsParameters } from "../schemas/parameters";
 
@@ -16,9 +16,7 @@ export const rankingRoute = createRoute({
 });
 
 export const rankingRoutes = createRouter().openapi(rankingRoute, (context) =>
-  sendCachedJson(
-    context,
-    ({ directory }) => listStandings(directory, context.req.valid("query")),
-    serializeStandings,
+  sendCachedContent<AthletePage>(context, ({ directory, rowJsonCache }) =>
+    serializeStandings(findStandings(directory, context.req.valid("query")), rowJsonCache),
   ),
 );

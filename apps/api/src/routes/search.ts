@@ -1,9 +1,9 @@
 import { createRoute } from "@hono/zod-openapi";
-import { MAX_SEARCH_RESULTS, searchAthletes } from "@set-a-set/domain";
+import { MAX_SEARCH_RESULTS, searchAthletes, type SearchResult } from "@set-a-set/domain";
 import { z } from "zod";
 import { serializeSearchResult } from "../http/list-json";
 import { createRouter, describeResponses } from "../http/router";
-import { sendCachedJson } from "../http/send-json";
+import { sendCachedContent } from "../http/send-json";
 import { athleteRowSchema } from "../schemas/athletes";
 import {
   categorySchema,
@@ -36,9 +36,7 @@ export const searchRoute = createRoute({
 });
 
 export const searchRoutes = createRouter().openapi(searchRoute, (context) =>
-  sendCachedJson(
-    context,
-    ({ directory }) => searchAthletes(directory, context.req.valid("query")),
-    serializeSearchResult,
+  sendCachedContent<SearchResult>(context, ({ directory, rowJsonCache }) =>
+    serializeSearchResult(searchAthletes(directory, context.req.valid("query")), rowJsonCache),
   ),
 );

@@ -2,7 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 import type { LatestSync } from "@set-a-set/domain";
 import { z } from "zod";
 import { createRouter, describeResponses } from "../http/router";
-import { encodeJson, sendEncodedJson } from "../http/send-json";
+import { sendJson } from "../http/send-json";
 
 const latestSyncSchema: z.ZodType<LatestSync> = z.object({
   id: z.string(),
@@ -23,7 +23,6 @@ const latestSyncRoute = createRoute({
 });
 
 // Not cached: a run starts and fails without changing the data version.
-export const syncRoutes = createRouter().openapi(latestSyncRoute, async (context) => {
-  const body = await encodeJson(context.get("store").getLatestSync(), "identity");
-  return sendEncodedJson<LatestSync | null>(context, body);
-});
+export const syncRoutes = createRouter().openapi(latestSyncRoute, (context) =>
+  sendJson(context, context.get("store").getLatestSync()),
+);

@@ -1,4 +1,13 @@
-import { CATEGORIES, GENDERS, MAX_QUERY_LENGTH, PAGE_SIZE, STATE_CODES } from "@set-a-set/domain";
+import {
+  CATEGORIES,
+  GENDERS,
+  isCategoryOf,
+  MAX_QUERY_LENGTH,
+  PAGE_SIZE,
+  STATE_CODES,
+  type Category,
+  type Gender,
+} from "@set-a-set/domain";
 import { z } from "zod";
 
 const MAX_ID_LENGTH = 200;
@@ -28,7 +37,13 @@ export const genderSchema = z.enum(GENDERS);
 export const categorySchema = z.enum(CATEGORIES);
 export const stateSchema = z.enum(STATE_CODES);
 export const daySchema = z.iso.date();
+export const seasonSchema = createIntegerSchema(1, 9999);
 export const searchTextSchema = z.string().max(MAX_QUERY_LENGTH);
+
+export const categoryOfGenderCheck = z.refine<{ gender: Gender; category?: Category }>(
+  ({ gender, category }) => category === undefined || isCategoryOf(gender, category),
+  { path: ["category"], error: "Invalid option: gender F has the categories A to J" },
+);
 
 /** Ids are opaque to clients, so an id of any shape is looked up and answered with 404. */
 export const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
@@ -36,7 +51,7 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const stateParameter = makeOptional(stateSchema, "Keeps the athletes of one state.");
 export const seasonParameter = makeOptional(
-  createIntegerSchema(1, 9999),
+  seasonSchema,
   "A calendar year; every season by default.",
 );
 

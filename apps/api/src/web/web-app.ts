@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import { join, relative, sep } from "node:path";
 import { getMimeType } from "hono/utils/mime";
-import { createEtag, type EncodedBody, type Encoding } from "../http/encoded-body";
+import { createBody, type EncodedBody, type Encoding } from "../http/encoded-body";
 
 export interface WebFile {
   contentType: string;
@@ -24,12 +24,9 @@ const HASHED_FILE = /[.-][0-9a-f]{32}(@\d+x)?\.\w+$/;
 const INLINE_SCRIPT = /<script\b[^>]*>(.*?)<\/script>/gs;
 
 async function loadFile(path: string, allPaths: ReadonlySet<string>): Promise<WebFile> {
-  const bytes = await readFile(path);
-  const identity: EncodedBody = { bytes, encoding: "identity", etag: createEtag(bytes) };
+  const identity = createBody(await readFile(path), "identity");
   const loadVariant = async (encoding: Encoding, variantPath: string): Promise<EncodedBody> =>
-    allPaths.has(variantPath)
-      ? { ...identity, encoding, bytes: await readFile(variantPath) }
-      : identity;
+    allPaths.has(variantPath) ? createBody(await readFile(variantPath), encoding) : identity;
   return {
     contentType: getMimeType(path) ?? "application/octet-stream",
     cacheControl: HASHED_FILE.test(path) ? "public, max-age=31536000, immutable" : "no-cache",

@@ -16,6 +16,11 @@ export function splitWords(text: string): string[] {
   return foldText(text).split(NON_ALPHANUMERIC).filter(Boolean);
 }
 
+/** Returns the folded first and last word of `name`, which is all that a result card shows. */
+export function foldOuterWords(name: string): string {
+  return splitWords(name).join(" ").replace(/ .* /, " ");
+}
+
 /** Returns the distinct folded terms of a typed `query`. */
 export function parseSearchTerms(query: string): string[] {
   const terms = query.split(TERM_SEPARATORS).map((word) => splitWords(word).join(""));
