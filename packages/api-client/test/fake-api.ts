@@ -8,6 +8,7 @@ import {
 } from "@set-a-set/domain";
 import { Hono } from "hono";
 import { createMatch } from "../../domain/test/create-match";
+import { sleep } from "../src/sleep";
 
 const FAULT_RESPONSES = {
   timeout: () => new Promise<Response>(() => undefined),
@@ -45,6 +46,7 @@ export class FakeApi {
   athletes = Array.from({ length: 120 }, (_, index) => createRecord(index + 1));
   importCount = 1;
   requestedPaths: string[] = [];
+  latencyMs = 0;
   private fault: { kind: Fault; path: string } | undefined;
 
   /** Fails the requests whose path contains `path`. Without arguments, ends the fault. */
@@ -75,6 +77,7 @@ export class FakeApi {
     const request = new Request(input);
     const { pathname } = new URL(request.url);
     this.requestedPaths.push(pathname);
+    if (this.latencyMs > 0) await sleep(this.latencyMs);
     if (this.fault && pathname.includes(this.fault.path)) return FAULT_RESPONSES[this.fault.kind]();
     return (await this.createApp()).fetch(request);
   };

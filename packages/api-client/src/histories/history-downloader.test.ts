@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { useAthleteHistories, useHistoryDownload, useLatestSync } from "..";
 import { advanceTime, runAction, TestDevice, waitForDownloads } from "../../test/test-device";
 
@@ -57,6 +57,42 @@ describe("pinned athletes", () => {
     expect(await device.listSavedKeys()).toEqual(
       expect.arrayContaining(["directory", "history:100", "history:12"]),
     );
+  });
+});
+
+describe("a screen that shows many pinned histories", () => {
+  async function openHome() {
+    const device = new TestDevice();
+    device.client.synchronizer.setPinnedAthletes(athleteIds);
+    await waitForDownloads();
+    const screen = await device.openScreen(useHistories);
+    await waitForDownloads();
+    device.api.requestedPaths = [];
+    return { device, screen };
+  }
+
+  test("requests each one once after an import", async () => {
+    const { device } = await openHome();
+    device.api.renameAthlete("1", "João Pedro Silva");
+    device.api.latencyMs = 1000;
+    await advanceTime(6 * 60 * 1000);
+    expect(device.api.countRequests("/history")).toBe(athleteIds.length);
+  });
+
+  test("refreshes six at a time", async () => {
+    const { device, screen } = await openHome();
+    device.api.latencyMs = 1000;
+    await runAction(screen.pullToRefresh);
+    expect(device.api.countRequests("/history")).toBe(6);
+  });
+
+  test("ends pull to refresh within 10 s when the API does not respond", async () => {
+    const { device, screen } = await openHome();
+    device.api.setFault("timeout");
+    const onRefreshEnd = vi.fn<() => void>();
+    await runAction(() => screen.pullToRefresh().then(onRefreshEnd));
+    await advanceTime(10_000);
+    expect(onRefreshEnd).toHaveBeenCalled();
   });
 });
 

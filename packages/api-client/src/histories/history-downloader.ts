@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import type { CopyPersister } from "../queries/copy-persister";
 import { createHistoryQuery } from "../queries/definitions";
 import type { SavedQueries } from "../queries/saved-queries";
-import { getQueryKey } from "../queries/saved-query";
+import { getQueryKey, type QueryEntry, type SavedQuery } from "../queries/saved-query";
 import type { CacheStore } from "../storage/cache-store";
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
@@ -66,6 +66,17 @@ export class HistoryDownloader {
     return { outcome: signal?.aborted ? "cancelled" : (failures[0] ?? "saved"), completedCount };
   }
 
+  /** Requests `query`, unless a screen already has or is loading its current version. */
+  private async loadCurrentEntry<Data>(query: SavedQuery<Data>): Promise<QueryEntry<Data>> {
+    const { queryClient, queries } = this.options;
+    await queryClient.refetchQueries(
+      { queryKey: getQueryKey(query.key), fetchStatus: "fetching" },
+      { cancelRefetch: false },
+    );
+    const copy = queries.getCopy(query);
+    return copy?.dataVersion === queries.getDataVersion() ? copy : queries.requestEntry(query);
+  }
+
   /** Rejects only when storage does. */
   private async saveHistory(athleteId: string): Promise<DownloadOutcome> {
     const { queryClient, queries, persister, cacheStore } = this.options;
@@ -76,7 +87,7 @@ export class HistoryDownloader {
     const previousInfo = await cacheStore.readInfo(query.key);
     if (previousInfo?.dataVersion === dataVersion) return "saved";
 
-    const entry = await queries.requestEntry(query).catch(() => undefined);
+    const entry = await this.loadCurrentEntry(query).catch(() => undefined);
     if (!entry) return "request-failed";
     if (entry.kind !== "found") {
       this.notFoundVersions.set(athleteId, dataVersion);
