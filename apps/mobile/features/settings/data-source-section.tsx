@@ -1,15 +1,13 @@
-import { useLatestSync } from "@set-a-set/api-client";
 import { Card, Divider, Section, Text, XStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useDataUpdatedAt } from "@/lib/api/use-data-updated-at";
 import { useFormatters } from "@/lib/language/use-formatters";
-import { usePrefs } from "@/lib/records";
 
 export function DataSourceSection(): ReactNode {
   const { t } = useTranslation("settings");
   const { formatDateTime } = useFormatters();
-  const { lastSyncSeen } = usePrefs();
-  const lastSyncAt = useLatestSync().data?.dataUpdatedAt ?? lastSyncSeen;
+  const lastSyncAt = useDataUpdatedAt();
   return (
     <Section title={t("source.title")}>
       <Card>
