@@ -52,7 +52,7 @@ test("a coach picks three of eight players for a team", async ({ page, backend }
   await test.step("read the week", async () => {
     const getLine = (name: string) => page.getByRole("button", { name });
     await expect(getLine("Played since")).toHaveText(/2 moreElias Mutum2–0Bento Sabiá1–0$/);
-    await expect(getLine("Biggest moves")).toHaveText(/Elias Mutum\+96Bento Sabiá\+60$/);
+    await expect(getLine("Biggest moves")).toHaveText(/Elias Mutum▲ 96Bento Sabiá▲ 60$/);
     await expect(getLine("Promoted")).toHaveText("PromotedElias MutumRating F");
     await expect(getLine("New peak")).toHaveText("New peakBento Sabiá1540Elias Mutum1380");
   });
@@ -67,7 +67,13 @@ test("a coach picks three of eight players for a team", async ({ page, backend }
   await test.step("compare the five", async () => {
     await page.getByRole("link", { name: "Compare" }).tap();
     await expect(page.getByTestId("rating-graph")).toBeVisible();
-    await expect(getFigureCells(page, "This week")).toHaveText(["+96", "+60", "0", "−15", "−48"]);
+    await expect(getFigureCells(page, "This week")).toHaveText([
+      "▲ 96",
+      "▲ 60",
+      "0",
+      "▼ 15",
+      "▼ 48",
+    ]);
     await expect(
       page.getByRole("link", { name: "Elias Mutum against Ciro Jaçanã: 2–0" }),
     ).toBeVisible();
@@ -86,7 +92,9 @@ test("a coach picks three of eight players for a team", async ({ page, backend }
 });
 
 test("athletes are picked from search and from a division", async ({ page }) => {
-  await page.goto("/compare");
+  await page.goto("/search");
+  await page.getByRole("link", { name: "Compare" }).tap();
+  await expect(page.getByRole("heading", { name: "Choose athletes" })).toBeVisible();
   await page.getByRole("textbox").fill("zuleica tup");
   await page.getByRole("checkbox", { name: opponent.name }).tap();
   await page.getByRole("button", { name: "Clear text" }).tap();

@@ -37,10 +37,10 @@ async function expectSheetOfStrangers(page: Page) {
   await expectEstimates(page, "Úrsula", ["50 %", "+30", "−24"]);
   await expectEstimates(page, "Inês", ["74 %", "+15", "−48"]);
   await expect(getCard(page, "Conceição")).toHaveText(
-    /1597▲ 37.*WW2–0.*Never met.*1 common opponent.*5–2.*1–0/,
+    /1597▲ 37.*2–0WW.*Never met.*1 common opponent.*5–2.*1–0/,
   );
   // She is outside the saved division, so only her common opponents are missing.
-  await expect(getCard(page, "Inês")).toHaveText(/1247▼ 13.*L0–1.*Never met.*Needs a connection/);
+  await expect(getCard(page, "Inês")).toHaveText(/1247▼ 13.*0–1L.*Never met.*Needs a connection/);
   await expect(
     page.getByRole("status").filter({ hasText: "Offline – showing data" }),
   ).toBeVisible();

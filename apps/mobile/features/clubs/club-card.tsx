@@ -30,12 +30,12 @@ function RankLink({ club, rank }: { club: Club; rank: ClubRank }): ReactNode {
         </Text>
         <XStack flexWrap="wrap">
           <Figure
-            value={t("rank.position", { position: nationalPosition })}
+            value={t("common:position", { position: nationalPosition })}
             label={t("rank.inBrazil")}
           />
           {statePosition !== null && (
             <Figure
-              value={t("rank.position", { position: statePosition })}
+              value={t("common:position", { position: statePosition })}
               label={t("rank.inState", { state: club.state })}
             />
           )}

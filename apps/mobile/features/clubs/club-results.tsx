@@ -1,31 +1,16 @@
 import type { Resource } from "@set-a-set/api-client";
 import { groupBy, type AthleteRow, type Match } from "@set-a-set/domain";
-import { EmptyState, Icon, ListRow, Text } from "@set-a-set/ui";
+import { EmptyState, Text } from "@set-a-set/ui";
 import CalendarX from "lucide-react-native/icons/calendar-x";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ResourceView } from "@/components/resource-view";
-import { RouteLink } from "@/components/route-link";
 import { SectionList } from "@/components/section-list";
 import { MatchCard } from "@/features/competitions/match-card";
+import { CompetitionHeader } from "@/features/matches/competition-header";
 import { useMatchLabels } from "@/features/matches/use-match-labels";
 import { joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
-import { getCompetitionHref } from "@/lib/routing/hrefs";
-
-function CompetitionLink({ id, name }: Match["competition"]): ReactNode {
-  return (
-    <RouteLink href={getCompetitionHref(id)}>
-      <ListRow borderBottomWidth={0} marginTop="$1">
-        <Text fontWeight="700" color="$accent" flex={1}>
-          {name}
-        </Text>
-        <Icon icon={ChevronRight} color="accent" size={18} />
-      </ListRow>
-    </RouteLink>
-  );
-}
 
 interface ClubResultsProps {
   athletes: readonly AthleteRow[];
@@ -64,7 +49,7 @@ export function ClubResults({ athletes, results, header }: ClubResultsProps): Re
       sections={Array.from(matchesByCompetition, ([key, rows]) => ({
         key,
         rows,
-        header: <CompetitionLink {...rows[0].competition} />,
+        header: <CompetitionHeader competition={rows[0].competition} marginVertical="$2" />,
       }))}
       renderRow={(match) => (
         <MatchCard

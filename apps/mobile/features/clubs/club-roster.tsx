@@ -4,9 +4,9 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AthleteListRow } from "@/components/athlete-list-row";
 import { ChangeIndicator } from "@/components/change-indicator";
+import { NoFilterResults } from "@/components/no-filter-results";
 import { SectionHeading, SectionList } from "@/components/section-list";
 import { MAX_OFFLINE_ATHLETE_COUNT, SaveForOffline } from "@/features/offline/save-for-offline";
-import { NoFilterResults } from "@/features/ranking/empty-list";
 import { getPlayedSince, RecentPlayFilter } from "@/features/ranking/recent-play";
 import { DivisionFilters, type DivisionFilter } from "@/features/search/division-filters";
 import { joinDetails } from "@/lib/language/formatters";
@@ -16,7 +16,7 @@ import type { ListParams } from "@/lib/routing/list-params";
 type RosterFilter = DivisionFilter & Partial<Pick<ListParams, "played">>;
 
 function RosterRow({ athlete }: { athlete: AthleteRow }): ReactNode {
-  const { t } = useTranslation("clubs");
+  const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { lastPlayedOn, weeklyChange } = athlete;
   const change = weeklyChange !== 0 && <ChangeIndicator change={weeklyChange} />;
@@ -24,7 +24,7 @@ function RosterRow({ athlete }: { athlete: AthleteRow }): ReactNode {
     <AthleteListRow
       athlete={athlete}
       showsClub={false}
-      detail={lastPlayedOn ? t("lastPlayed", { date: formatDay(lastPlayedOn) }) : undefined}
+      detail={lastPlayedOn ? t("athlete.lastPlayed", { date: formatDay(lastPlayedOn) }) : undefined}
       caption={athlete.active ? change : undefined}
     />
   );

@@ -19,7 +19,7 @@ const VIEWS = ["athletes", "movers", "results"] as const;
 const paramsSchema = v.object({ id: v.string(), view: v.fallback(v.picklist(VIEWS), "athletes") });
 
 export function ClubScreen(): ReactNode {
-  const { t } = useTranslation("clubs");
+  const { t } = useTranslation(["clubs", "common"]);
   const [{ id, view }, setParams] = useRouteParams(paramsSchema);
   const profile = useClub(id);
   // Requested in every view, so that a club opened once has its results offline too.
@@ -31,7 +31,7 @@ export function ClubScreen(): ReactNode {
       <>
         <ClubCard club={club} ranks={ranks} />
         <SegmentedTabs
-          label={t("views.label")}
+          label={t("common:view")}
           options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
           value={view}
           onChange={(value) => setParams({ view: value })}

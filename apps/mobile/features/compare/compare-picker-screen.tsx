@@ -17,7 +17,7 @@ const SOURCES = ["follows", "division"] as const;
 type Source = (typeof SOURCES)[number];
 
 export function ComparePickerScreen(): ReactNode {
-  const { t } = useTranslation("compare", { keyPrefix: "picker" });
+  const { t } = useTranslation(["compare", "search"]);
   const [selectedIds, setSelectedIds] = useState(parseComparedIds(useLocalSearchParams().athletes));
   const selection = useAthleteLookups(selectedIds);
   const [source, setSource] = useState<Source>(useFollows().length > 0 ? "follows" : "division");
@@ -30,7 +30,7 @@ export function ComparePickerScreen(): ReactNode {
     } else if (selectedIds.length < MAX_COMPARED_COUNT) {
       setSelectedIds([...selectedIds, athleteId]);
     } else {
-      showToast(t("limitReached", { limit: MAX_COMPARED_COUNT }));
+      showToast(t("picker.limitReached", { limit: MAX_COMPARED_COUNT }));
     }
   }
 
@@ -42,13 +42,13 @@ export function ComparePickerScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t("title")}>
+    <Screen title={t("picker.title")}>
       <Column paddingHorizontal="$4" paddingVertical="$2" gap="$2">
-        <SearchBox label={t("field")} value={text} onChangeText={setText} />
+        <SearchBox label={t("search:field")} value={text} onChangeText={setText} />
         {q === "" && (
           <SegmentedTabs
-            label={t("source")}
-            options={SOURCES.map((value) => ({ value, label: t(value) }))}
+            label={t("picker.source")}
+            options={SOURCES.map((value) => ({ value, label: t(`picker.${value}`) }))}
             value={source}
             onChange={setSource}
           />

@@ -122,7 +122,11 @@ export function CompareScreen(): ReactNode {
   return (
     <Screen
       title={t("title")}
-      actions={<ShareButton path={getCompareHref(athleteIds)} title={joinNames(athletes)} />}
+      actions={
+        athletes.length > 0 && (
+          <ShareButton path={getCompareHref(athleteIds)} title={joinNames(athletes)} />
+        )
+      }
     >
       <ScreenScroll>
         {blockingLookup ? (

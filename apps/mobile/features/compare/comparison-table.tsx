@@ -1,19 +1,9 @@
 import { shortenPersonName } from "@set-a-set/domain";
-import {
-  getInitials,
-  MAX_COLUMN_WIDTH,
-  RowsCard,
-  Text,
-  View,
-  XStack,
-  type ViewProps,
-} from "@set-a-set/ui";
+import { getInitials, RowsCard, Text, View, XStack, type ViewProps } from "@set-a-set/ui";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { OrdinalBadge } from "./ordinal-badge";
 import type { ComparedAthlete } from "./use-compared-athletes";
-
-const MIN_NAME_COLUMN_WIDTH = 88;
+import { useNarrowColumns } from "./use-narrow-columns";
 
 export function TableCell(props: ViewProps): ReactNode {
   return <View role="cell" flex={1} alignItems="center" {...props} />;
@@ -56,10 +46,7 @@ interface ComparisonTableProps {
 }
 
 export function ComparisonTable({ label, columns, children }: ComparisonTableProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = Math.min(width, MAX_COLUMN_WIDTH) / columns.length;
-  const formatName =
-    columnWidth >= MIN_NAME_COLUMN_WIDTH * fontScale ? shortenPersonName : getInitials;
+  const formatName = useNarrowColumns(columns.length) ? getInitials : shortenPersonName;
   return (
     <RowsCard role="table" aria-label={label}>
       <TableRow>

@@ -22,9 +22,9 @@ interface MeetingsLinkProps {
 }
 
 function MeetingsLink({ athlete, opponent, meetings }: MeetingsLinkProps): ReactNode {
-  const { t } = useTranslation("compare");
+  const { t } = useTranslation(["compare", "matchup"]);
   const hasMet = meetings !== undefined && meetings.matches.length > 0;
-  const emptyLabel = t(meetings ? "meetings.neverMet" : "figures.none");
+  const emptyLabel = t(meetings ? "matchup:neverMet" : "figures.none");
   const record = hasMet ? formatRecord(meetings) : emptyLabel;
   return (
     <RouteLink href={getHeadToHeadHref(athlete.id, opponent.id)}>

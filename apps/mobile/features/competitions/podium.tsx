@@ -1,4 +1,4 @@
-import type { Placing } from "@set-a-set/domain";
+import { shortenPersonName, type Entrant, type Medal, type Placing } from "@set-a-set/domain";
 import { Icon, TableCard, Text, View, XStack, YStack } from "@set-a-set/ui";
 import Trophy from "lucide-react-native/icons/trophy";
 import { memo, type ReactNode } from "react";
@@ -10,8 +10,6 @@ const STEPS = {
   silver: { position: 2, minHeight: 52 },
   bronze: { position: 3, minHeight: 34 },
 } as const;
-
-type Medal = keyof typeof STEPS;
 
 function Step({ medal }: { medal: Medal }): ReactNode {
   return (
@@ -31,6 +29,10 @@ function Step({ medal }: { medal: Medal }): ReactNode {
   );
 }
 
+function shortenEntrantName({ id, name }: Entrant): Entrant {
+  return { id, name: name && shortenPersonName(name) };
+}
+
 function Medallists({ medal, podium }: { medal: Medal; podium: readonly Placing[] }): ReactNode {
   const { t } = useTranslation("matches");
   const placings = podium.filter(({ position }) => position === STEPS[medal].position);
@@ -41,7 +43,7 @@ function Medallists({ medal, podium }: { medal: Medal; podium: readonly Placing[
       {placings.map(({ entrant }, index) => (
         <EntrantLink
           key={index}
-          entrant={entrant}
+          entrant={medal === "gold" ? entrant : shortenEntrantName(entrant)}
           variant={medal === "gold" ? "title" : "caption"}
           fontWeight={medal === "gold" ? "700" : "600"}
           color="$onTable"
@@ -52,7 +54,7 @@ function Medallists({ medal, podium }: { medal: Medal; podium: readonly Placing[
   );
 }
 
-/** Three steps with their medallists. The champion's name spans all three. */
+/** Three steps with their medallists. Only the champion's name, which spans all three, is in full. */
 export const Podium = memo(function Podium({ podium }: { podium: readonly Placing[] }): ReactNode {
   return (
     <TableCard gap="$1" paddingHorizontal="$2" paddingBottom={0}>

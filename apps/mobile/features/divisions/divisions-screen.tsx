@@ -1,10 +1,11 @@
 import { fitCategory, getCategories, hasRatingBand } from "@set-a-set/domain";
-import { ChipScroller, LetterChips, ToggleChip } from "@set-a-set/ui";
+import { ChipScroller, EmptyState, LetterChips, ToggleChip } from "@set-a-set/ui";
+import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GenderTabs, StateFilter } from "@/components/filters";
+import { NoFilterResults } from "@/components/no-filter-results";
 import { Screen } from "@/components/screen";
-import { EmptyList, NoFilterResults } from "@/features/ranking/empty-list";
 import { getPlayedSince, RecentPlayFilter } from "@/features/ranking/recent-play";
 import { RisersList } from "@/features/ranking/risers-list";
 import { StandingsList } from "@/features/ranking/standings-list";
@@ -54,7 +55,8 @@ export function DivisionsScreen(): ReactNode {
     hasBand && (state || played) ? (
       <NoFilterResults onClear={() => changeList({ state: undefined, played: undefined })} />
     ) : (
-      <EmptyList
+      <EmptyState
+        icon={Users}
         title={t("division.empty")}
         description={hasBand ? t("division.tryAnother") : t("division.noBand", { category })}
       />

@@ -71,6 +71,7 @@ export function GroupSheetScreen(): ReactNode {
     <Screen
       title={t("title")}
       actions={
+        myLookup?.status === "ready" &&
         opponentIds.length > 0 && (
           <Button
             variant="plain"

@@ -21,7 +21,7 @@ export function MeetingRows({
   opponentId,
   matchup: { meetings, isLoading },
 }: MeetingRowsProps): ReactNode {
-  const { t } = useTranslation("groupSheet");
+  const { t } = useTranslation(["groupSheet", "matchup"]);
   if (!meetings) return <MissingHistoryRow title={t("meetings")} isLoading={isLoading} />;
   const [lastMeeting] = meetings.matches;
   return (
@@ -35,7 +35,7 @@ export function MeetingRows({
             <RecordBadge record={meetings} minWidth={72} />
           ) : (
             <Text variant="small" muted>
-              {t("neverMet")}
+              {t("matchup:neverMet")}
             </Text>
           )}
           <Icon icon={ChevronRight} color="muted" size={18} />

@@ -1,17 +1,15 @@
-import { estimateMatch, parseForm, shortenPersonName, type AthleteRow } from "@set-a-set/domain";
-import { RowsCard, StaticRow, Text, Touchable, View, XStack, YStack } from "@set-a-set/ui";
+import { estimateMatch, shortenPersonName, type AthleteRow } from "@set-a-set/domain";
+import { RowsCard, Text, Touchable, View, XStack, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormStrip } from "@/components/form-strip";
 import { RouteLink } from "@/components/route-link";
 import { WeeklyChange } from "@/components/weekly-change";
 import { CommonOpponentsRow } from "@/features/matchup/common-opponents-row";
 import { EstimateRow } from "@/features/matchup/estimate-row";
-import { StatusRow } from "@/features/matchup/status-row";
+import { RecentFormRow } from "@/features/matchup/recent-form-row";
 import { useMatchup } from "@/features/matchup/use-matchup";
 import { NoteEditor } from "@/features/notes/note-editor";
-import { formatRecord, joinDetails } from "@/lib/language/formatters";
-import { useFormatters } from "@/lib/language/use-formatters";
+import { joinDetails } from "@/lib/language/formatters";
 import { useGroupSheet } from "@/lib/records";
 import { getAthleteHref, getClubHref } from "@/lib/routing/hrefs";
 import { MeetingRows } from "./meeting-rows";
@@ -62,32 +60,6 @@ function OpponentHeader({ opponent, action }: Omit<OpponentCardProps, "me">): Re
   );
 }
 
-function LastTenRow({ athlete }: { athlete: AthleteRow }): ReactNode {
-  const { t } = useTranslation("groupSheet");
-  const { formatDay } = useFormatters();
-  if (athlete.lastPlayedOn === null)
-    return <StatusRow title={t("lastTen")} status={t("noMatches")} />;
-  const recent = parseForm(athlete.form);
-  return (
-    <StaticRow flexDirection="column" alignItems="stretch" gap="$2">
-      <XStack alignItems="baseline" justifyContent="space-between" flexWrap="wrap" columnGap="$2">
-        <Text variant="small" strong>
-          {t("lastTen")}
-        </Text>
-        <Text variant="caption" muted>
-          {t("lastPlayed", { date: formatDay(athlete.lastPlayedOn) })}
-        </Text>
-      </XStack>
-      <XStack alignItems="center" justifyContent="space-between" gap="$1">
-        <FormStrip results={recent.results} />
-        <Text variant="heading" numeric>
-          {formatRecord(recent)}
-        </Text>
-      </XStack>
-    </StaticRow>
-  );
-}
-
 interface OpponentCardProps {
   me: AthleteRow;
   opponent: AthleteRow;
@@ -106,7 +78,7 @@ export function OpponentCard({ me, opponent, action }: OpponentCardProps): React
         title={t("estimates")}
         estimate={estimateMatch(me.rating, opponent.rating, eventLevel)}
       />
-      <LastTenRow athlete={opponent} />
+      <RecentFormRow title={t("common:athlete.lastTen")} athlete={opponent} />
       <MeetingRows myId={me.id} opponentId={opponent.id} matchup={matchup} />
       <CommonOpponentsRow
         matchup={matchup}

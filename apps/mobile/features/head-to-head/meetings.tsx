@@ -7,12 +7,11 @@ import { Deferred } from "@/components/deferred";
 import { PagedRows } from "@/components/paged-rows";
 import { ResourceView } from "@/components/resource-view";
 import { MatchRow } from "@/features/matches/match-row";
-import { MatchupFigures } from "@/features/matchup/matchup-figures";
 import { NoteEditor } from "@/features/notes/note-editor";
 import { useAthleteProfile } from "@/features/profile/use-athlete-profile";
 import { RatingGraph } from "@/features/rating-graph/rating-graph";
 import { useMe } from "@/lib/records";
-import { RecentForm } from "./recent-form";
+import { MatchupFigures } from "./matchup-figures";
 import { Scoreboard, type ScoreboardSide } from "./scoreboard";
 
 const SKELETON_HEIGHTS = [200, 160, 160];
@@ -89,10 +88,7 @@ export function Meetings({ athleteId, opponentId }: MeetingsProps): ReactNode {
       )}
       <Deferred>
         {first.athlete && second.athlete && (
-          <>
-            <MatchupFigures athlete={first.athlete} opponent={second.athlete} />
-            <RecentForm athletes={[first.athlete, second.athlete]} />
-          </>
+          <MatchupFigures athlete={first.athlete} opponent={second.athlete} />
         )}
         {histories.length === 2 && <RatingGraph histories={histories} />}
         {histories.length < 2 && !isHistoryPending && (

@@ -24,7 +24,7 @@ const OpponentRow = memo(function OpponentRow({
   athleteId,
   opponent,
 }: OpponentRowProps): ReactNode {
-  const { t } = useTranslation("headToHead");
+  const { t } = useTranslation("matchup");
   const { formatDay } = useFormatters();
   const [lastMeeting] = opponent.matches;
   return (

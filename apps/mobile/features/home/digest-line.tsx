@@ -11,9 +11,9 @@ const SUMMARY_ENTRY_COUNT = 2;
 interface DigestEntry {
   athlete: AthleteRow;
   /** Follows the athlete's name in the summary. */
-  detail: string;
+  detail: ReactNode;
   /** The figure and caption of the athlete's row. */
-  figure?: string;
+  figure?: ReactNode;
   caption?: string;
 }
 

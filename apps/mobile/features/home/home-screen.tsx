@@ -1,11 +1,11 @@
 import { useRefreshScope } from "@set-a-set/api-client";
 import { MAX_COMPARED_COUNT } from "@set-a-set/domain";
-import { Button, EmptyState, IconButton, Section, View } from "@set-a-set/ui";
+import { Button, IconButton, Section, View } from "@set-a-set/ui";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoFilterResults } from "@/components/no-filter-results";
 import { RouteLink } from "@/components/route-link";
 import { Screen } from "@/components/screen";
 import { ScreenList } from "@/components/screen-list";
@@ -28,7 +28,7 @@ export function HomeScreen(): ReactNode {
   const [query, setQuery] = useState<FollowQuery>({ order: "rating" });
   const follows = useFollowedAthletes(query);
 
-  // A list that fits is compared at once; a longer one opens Compare on its picker.
+  // Compare opens its picker by itself for fewer than two athletes.
   const visibleIds = follows.flatMap(({ data }) => data?.id ?? []);
   const compareHref =
     visibleIds.length <= MAX_COMPARED_COUNT ? getCompareHref(visibleIds) : getComparePickerHref([]);
@@ -43,11 +43,7 @@ export function HomeScreen(): ReactNode {
       );
     }
     if (follows.length === 0) {
-      return (
-        <EmptyState icon={SearchX} title={t("noMatch.title")}>
-          <Button label={t("noMatch.action")} onPress={() => setQuery({ order: query.order })} />
-        </EmptyState>
-      );
+      return <NoFilterResults onClear={() => setQuery({ order: query.order })} />;
     }
     const hasFailed = follows.some(({ status }) => status === "offline" || status === "failed");
     return (
@@ -80,21 +76,18 @@ export function HomeScreen(): ReactNode {
             <DataUpdated />
             {me && <MyRatingCard me={me} />}
             {(me !== null || followCount > 0) && <GroupSheetLink />}
-            {followCount === 1 && <Section title={t("title")} />}
-            {followCount > 1 && (
-              <>
-                <WeekDigestSection />
-                <Section
-                  title={t("title")}
-                  action={
-                    <RouteLink href={compareHref}>
-                      <Button variant="plain" icon={ChartLine} label={t("compare:title")} />
-                    </RouteLink>
-                  }
-                >
-                  <FollowFilters query={query} onChange={setQuery} />
-                </Section>
-              </>
+            {followCount > 1 && <WeekDigestSection />}
+            {followCount > 0 && (
+              <Section
+                title={t("title")}
+                action={
+                  <RouteLink href={compareHref}>
+                    <Button variant="plain" icon={ChartLine} label={t("compare:title")} />
+                  </RouteLink>
+                }
+              >
+                {followCount > 1 && <FollowFilters query={query} onChange={setQuery} />}
+              </Section>
             )}
           </>
         }

@@ -7,8 +7,9 @@ import ChevronsUp from "lucide-react-native/icons/chevrons-up";
 import Mountain from "lucide-react-native/icons/mountain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ChangeIndicator } from "@/components/change-indicator";
 import { Deferred } from "@/components/deferred";
-import { formatRecord, formatSigned } from "@/lib/language/formatters";
+import { formatRecord } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
 import { useFollows } from "@/lib/records";
 import { DigestLine } from "./digest-line";
@@ -43,8 +44,8 @@ function DigestCard({ digest }: { digest: WeekDigest }): ReactNode {
         title={t("moves")}
         entries={moves.map(({ athlete, change }) => ({
           athlete,
-          detail: formatSigned(change),
-          figure: formatSigned(change),
+          detail: <ChangeIndicator change={change} variant="small" fontWeight="700" />,
+          figure: <ChangeIndicator change={change} variant="heading" fontWeight="700" />,
         }))}
       />
       <DigestLine

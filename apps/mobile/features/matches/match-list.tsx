@@ -21,6 +21,7 @@ import { SectionList, type ListSection } from "@/components/section-list";
 import { AthleteLink } from "@/features/profile/athlete-link";
 import { joinDetails } from "@/lib/language/formatters";
 import { CompetitionHeader } from "./competition-header";
+import { CompetitionResults } from "./competition-results";
 import { MatchRow } from "./match-row";
 import { SelectionSummary } from "./selection-summary";
 import { useMatchLabels } from "./use-match-labels";
@@ -49,7 +50,14 @@ function createSections(
     const showsEventCategory = summary.participations.length > 1;
     return {
       key: summary.competition.id,
-      header: <CompetitionHeader summary={summary} showsResults={isComplete} />,
+      header: (
+        <CompetitionHeader
+          competition={summary.competition}
+          eventCategory={entries[0]?.match.eventCategory}
+        >
+          {isComplete && <CompetitionResults summary={summary} />}
+        </CompetitionHeader>
+      ),
       rows: entries.map((entry) => ({ id: entry.match.id, entry, showsEventCategory })),
     };
   });

@@ -2,6 +2,7 @@ import { isCountedMatch, type AthleteMatch } from "@set-a-set/domain";
 import { Badge, ListRow, StaticRow, Text, XStack, YStack, type BadgeTone } from "@set-a-set/ui";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoteMark } from "@/components/note-mark";
 import { RouteLink } from "@/components/route-link";
 import { formatScore, formatSigned, joinDetails } from "@/lib/language/formatters";
 import { useFormatters } from "@/lib/language/use-formatters";
@@ -26,7 +27,7 @@ function SetScores({ entry: { sets, match } }: { entry: AthleteMatch }): ReactNo
   return (
     <XStack flexWrap="wrap">
       {sets.map(({ pointsFor, pointsAgainst }, index) => (
-        <Text key={index} variant="small" numeric muted={match.flagged}>
+        <Text key={index} variant="small" muted={match.flagged}>
           {formatScore(pointsFor, pointsAgainst) + (index < sets.length - 1 ? ", " : "")}
         </Text>
       ))}
@@ -67,7 +68,9 @@ export const MatchRow = memo(function MatchRow({
         {result ? t(`common:result.${result}`) : "–"}
       </Badge>
       <YStack flex={1} gap="$0.5">
-        <Text strong>{title}</Text>
+        <Text variant={subject === "competition" ? "small" : "body"} strong>
+          {title}
+        </Text>
         {entry.sets.length > 0 && <SetScores entry={entry} />}
         {match.flagged && (
           <Text variant="caption" strong color="$warning">
@@ -83,6 +86,7 @@ export const MatchRow = memo(function MatchRow({
           )}
         </Text>
       </YStack>
+      {subject === "opponent" && opponent.id !== null && <NoteMark athleteId={opponent.id} />}
       <YStack alignItems="flex-end" gap="$0.5">
         <Text variant="heading" numeric>
           {match.walkover ? t("row.walkover") : formatScore(entry.setsFor, entry.setsAgainst)}

@@ -1,5 +1,5 @@
 import { shortenPersonName, type CommonOpponent, type WinLossRecord } from "@set-a-set/domain";
-import { Disclosure, ListRow, Text, YStack } from "@set-a-set/ui";
+import { Disclosure, ListRow, Text, XStack, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedRows } from "@/components/paged-rows";
@@ -66,13 +66,15 @@ export function CommonOpponentsRow({
   return (
     <Disclosure
       summary={
-        <>
-          <Text variant="small" strong flex={1}>
+        <XStack flex={1} flexWrap="wrap" alignItems="center" justifyContent="flex-end" gap="$2">
+          <Text variant="small" strong flexGrow={1} flexBasis={96}>
             {t("count", { count: opponents.length })}
           </Text>
-          <TotalColumn name={labels.athleteLabel} record={firstTotal} />
-          <TotalColumn name={labels.opponentLabel} record={secondTotal} />
-        </>
+          <XStack gap="$3">
+            <TotalColumn name={labels.athleteLabel} record={firstTotal} />
+            <TotalColumn name={labels.opponentLabel} record={secondTotal} />
+          </XStack>
+        </XStack>
       }
     >
       <PagedRows

@@ -13,7 +13,7 @@ interface EstimateFigureProps {
 
 function EstimateFigure({ label, value, color }: EstimateFigureProps): ReactNode {
   return (
-    <LabelledGroup label={`${label}: ${value}`} flexGrow={1} flexBasis={80}>
+    <LabelledGroup label={`${label}: ${value}`} flexGrow={1} flexBasis={72}>
       <Text variant="caption" muted>
         {label}
       </Text>

@@ -10,7 +10,7 @@ import { useMe } from "@/lib/records";
 import { getHeadToHeadHref } from "@/lib/routing/hrefs";
 
 function RecordLink({ myId, opponentId }: { myId: string; opponentId: string }): ReactNode {
-  const { t } = useTranslation("me");
+  const { t } = useTranslation(["me", "matchup"]);
   const { formatDay } = useFormatters();
   const { meetings } = useMatchup(myId, opponentId);
   if (!meetings) return null;
@@ -19,16 +19,18 @@ function RecordLink({ myId, opponentId }: { myId: string; opponentId: string }):
     <RouteLink href={getHeadToHeadHref(myId, opponentId)}>
       <ListRow borderBottomWidth={0} borderRadius="$3" backgroundColor="$accentSoft">
         <YStack flex={1}>
-          <Text strong>{t("record.title")}</Text>
+          <Text strong>{t("record")}</Text>
           <Text variant="small" muted>
             {lastMeeting
-              ? t("record.lastMeeting", { date: formatDay(lastMeeting.match.date) })
-              : t("record.neverMet")}
+              ? t("matchup:lastMeeting", { date: formatDay(lastMeeting.match.date) })
+              : t("matchup:neverMet")}
           </Text>
         </YStack>
-        <Text variant="figure" numeric>
-          {formatRecord(meetings)}
-        </Text>
+        {lastMeeting && (
+          <Text variant="figure" numeric>
+            {formatRecord(meetings)}
+          </Text>
+        )}
         <Icon icon={ChevronRight} color="muted" size={18} />
       </ListRow>
     </RouteLink>

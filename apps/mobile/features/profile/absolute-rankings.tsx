@@ -12,7 +12,7 @@ export function AbsoluteRankings({
 }: {
   entries: readonly AbsoluteRankingEntry[];
 }): ReactNode {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation(["profile", "common"]);
   const { formatInteger } = useFormatters();
   if (entries.length === 0) return null;
   return (
@@ -31,7 +31,7 @@ export function AbsoluteRankings({
                 </Text>
               </YStack>
               <Text variant="title" numeric>
-                {t("position", { position: formatInteger(position) })}
+                {t("common:position", { position })}
               </Text>
               <Icon icon={ChevronRight} color="muted" size={18} />
             </ListRow>

@@ -3,10 +3,9 @@ import { Divider, Icon, TableCard, Text, Touchable, XStack, YStack } from "@set-
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ChangeIndicator } from "@/components/change-indicator";
 import { RouteLink } from "@/components/route-link";
+import { WeeklyChange } from "@/components/weekly-change";
 import { joinDetails } from "@/lib/language/formatters";
-import { useFormatters } from "@/lib/language/use-formatters";
 import { getClubHref } from "@/lib/routing/hrefs";
 
 function ClubLink({ club }: { club: Club }): ReactNode {
@@ -29,23 +28,8 @@ function ClubLink({ club }: { club: Club }): ReactNode {
   );
 }
 
-function RatingStatus({ athlete }: { athlete: AthleteRow }): ReactNode {
-  const { t } = useTranslation(["profile", "common"]);
-  const style = { variant: "small", fontWeight: "700", color: "$onTable" } as const;
-  if (!athlete.active) return <Text {...style}>{t("common:athlete.inactive")}</Text>;
-  return (
-    <XStack gap="$1">
-      <ChangeIndicator change={athlete.weeklyChange} {...style} />
-      <Text variant="small" color="$onTableMuted">
-        {t("thisWeek")}
-      </Text>
-    </XStack>
-  );
-}
-
 export function ProfileHeader({ athlete }: { athlete: AthleteRow }): ReactNode {
   const { t } = useTranslation(["profile", "common"]);
-  const { formatInteger } = useFormatters();
   const { club, category, nationalRank } = athlete;
   return (
     <TableCard>
@@ -68,7 +52,14 @@ export function ProfileHeader({ athlete }: { athlete: AthleteRow }): ReactNode {
           <Text variant="display" numeric color="$onTable" maxFontSizeMultiplier={1.4}>
             {athlete.rating}
           </Text>
-          <RatingStatus athlete={athlete} />
+          <XStack gap="$1">
+            <WeeklyChange athlete={athlete} color="$onTable" />
+            {athlete.active && (
+              <Text variant="small" color="$onTableMuted">
+                {t("common:change.thisWeek")}
+              </Text>
+            )}
+          </XStack>
         </YStack>
         {nationalRank !== null && (
           <YStack alignItems="flex-end" justifyContent="space-between">
@@ -76,7 +67,7 @@ export function ProfileHeader({ athlete }: { athlete: AthleteRow }): ReactNode {
               {t("nationalRank")}
             </Text>
             <Text variant="figure" numeric color="$onTable">
-              {t("position", { position: formatInteger(nationalRank) })}
+              {t("common:position", { position: nationalRank })}
             </Text>
             <Text variant="small" color="$onTableMuted">
               {t("byRating")}

@@ -1,5 +1,5 @@
 import { parseForm } from "@set-a-set/domain";
-import { CardsSkeleton, Text, YStack } from "@set-a-set/ui";
+import { CardsSkeleton, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Deferred } from "@/components/deferred";
@@ -9,10 +9,10 @@ import { ScreenScroll } from "@/components/screen-scroll";
 import { FollowButton } from "@/features/follows/follow-button";
 import { MeButton } from "@/features/me/me-button";
 import { MyRecordCard } from "@/features/me/my-record-card";
-import { NoteEditor } from "@/features/notes/note-editor";
 import { ShareButton } from "@/features/share/share-button";
-import type { NamedAthlete } from "@/lib/records";
+import { useMe } from "@/lib/records";
 import { getAthleteHref } from "@/lib/routing/hrefs";
+import { ProfileDetails } from "./profile-details";
 import { ProfileHeader } from "./profile-header";
 import { ProfileHistory } from "./profile-history";
 import { RecordCard } from "./record-card";
@@ -23,24 +23,10 @@ import { useRecordedAthlete } from "./use-recorded-athlete";
 const DIRECTORY_HEIGHTS = [212, 136];
 const HISTORY_HEIGHTS = [66, 440];
 
-function UserRecords({ athlete }: { athlete: NamedAthlete }): ReactNode {
-  const { t } = useTranslation("profile");
-  return (
-    <YStack gap="$3" paddingTop="$3">
-      <NoteEditor athlete={athlete} />
-      <YStack alignItems="center">
-        <MeButton athlete={athlete} />
-        <Text variant="caption" muted>
-          {t("federationNumber", { id: athlete.id })}
-        </Text>
-      </YStack>
-    </YStack>
-  );
-}
-
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation("profile");
   const { id } = useAthleteParams();
+  const me = useMe();
   const { history, athlete } = useAthleteProfile(id);
   const recordedAthlete = useRecordedAthlete(id);
   // The user's records stay editable when the athlete is withdrawn or cannot be loaded.
@@ -53,6 +39,7 @@ export function ProfileScreen(): ReactNode {
       pageTitle={athlete?.name}
       actions={
         <>
+          {athlete && !me && <MeButton athlete={athlete} isInHeader />}
           {athlete && <ShareButton path={getAthleteHref(athlete.id)} title={athlete.name} />}
           {subject && <FollowButton athlete={subject} />}
         </>
@@ -71,7 +58,9 @@ export function ProfileScreen(): ReactNode {
             <ResourceView resource={history} skeleton={<CardsSkeleton heights={skeletonHeights} />}>
               {(data) => <ProfileHistory history={data} />}
             </ResourceView>
-            {subject && history.status !== "restoring" && <UserRecords athlete={subject} />}
+            {subject && history.status !== "restoring" && (
+              <ProfileDetails athlete={subject} history={history} />
+            )}
           </Deferred>
         </YStack>
       </ScreenScroll>

@@ -36,7 +36,7 @@ interface RecordCardProps {
 }
 
 export function RecordCard({ recent, career }: RecordCardProps): ReactNode {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation(["profile", "common"]);
   const { formatPercent } = useFormatters();
   const { getRecordLabel } = useMatchLabels();
   const hasResults = recent.results.length > 0;
@@ -44,9 +44,9 @@ export function RecordCard({ recent, career }: RecordCardProps): ReactNode {
     <Card>
       <XStack flexWrap="wrap" gap="$3">
         <Figure
-          label={t("recent")}
+          label={t("common:athlete.lastTen")}
           value={formatRecord(recent)}
-          detail={t(hasResults ? "newestFirst" : "noResults")}
+          detail={t(hasResults ? "newestFirst" : "common:athlete.noMatches")}
         />
         {career && (
           <Figure

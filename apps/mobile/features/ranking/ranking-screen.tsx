@@ -1,8 +1,10 @@
 import { fitAbsoluteDivision, getAbsoluteDivisions, type Gender } from "@set-a-set/domain";
-import { ChipRow, Column, LetterChips, View, ViewTabs, XStack } from "@set-a-set/ui";
+import { ChipRow, Column, EmptyState, LetterChips, View, ViewTabs, XStack } from "@set-a-set/ui";
+import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GenderTabs, StateFilter } from "@/components/filters";
+import { NoFilterResults } from "@/components/no-filter-results";
 import { Screen } from "@/components/screen";
 import { CompetitionsLink } from "@/features/competitions/competitions-link";
 import { ShareButton } from "@/features/share/share-button";
@@ -11,7 +13,6 @@ import { RANKING_VIEWS, rankingParamsSchema, type RankingParams } from "@/lib/ro
 import { useRouteParams } from "@/lib/routing/use-route-params";
 import { AbsoluteList } from "./absolute-list";
 import { ClubRankingList } from "./club-ranking-list";
-import { EmptyList, NoFilterResults } from "./empty-list";
 import { getPlayedSince, RecentPlayFilter } from "./recent-play";
 import { RisersList } from "./risers-list";
 import { StandingsList } from "./standings-list";
@@ -62,7 +63,7 @@ export function RankingScreen(): ReactNode {
     state || played ? (
       <NoFilterResults onClear={() => changeList({ state: undefined, played: undefined })} />
     ) : (
-      <EmptyList title={t("empty.title")} description={t("empty.description")} />
+      <EmptyState icon={Users} title={t("empty.title")} description={t("empty.description")} />
     );
 
   return (
@@ -80,7 +81,7 @@ export function RankingScreen(): ReactNode {
     >
       <Column paddingHorizontal="$4">
         <ViewTabs
-          label={t("views.label")}
+          label={t("common:view")}
           options={RANKING_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
           value={view}
           onChange={(value) => changeList({ view: value })}

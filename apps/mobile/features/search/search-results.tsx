@@ -32,7 +32,7 @@ function ResultSummary({ athletes, truncated }: SearchResult): ReactNode {
 
 /** Memoized, so that a keystroke renders only the search box. */
 export const SearchResults = memo(function SearchResults({ q }: { q: string }): ReactNode {
-  const { t } = useTranslation("search");
+  const { t } = useTranslation(["search", "common"]);
   const [filters, setFilters] = useState<SearchFilters>({});
   const hasFilter = Object.values(filters).some(Boolean);
   const isSearching = q !== "" || hasFilter;
@@ -46,7 +46,9 @@ export const SearchResults = memo(function SearchResults({ q }: { q: string }): 
 
   const emptyState = (
     <EmptyState icon={SearchX} title={t("empty.title")} description={t("empty.description")}>
-      {hasFilter && <Button label={t("clearFilters")} onPress={() => setFilters({})} />}
+      {hasFilter && (
+        <Button label={t("common:actions.clearFilters")} onPress={() => setFilters({})} />
+      )}
     </EmptyState>
   );
 
