@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   "expo",
   "@expo",
   "standard-navigation",
-  "tamagui",
   "@tamagui",
   "lucide-react-native",
   "@shopify",

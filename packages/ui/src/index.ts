@@ -17,7 +17,6 @@ export * from "./components/progress-bar";
 export * from "./components/segmented-tabs";
 export * from "./components/sheet";
 export * from "./components/skeleton";
-export * from "./components/stat-tile";
 export * from "./components/text";
 export * from "./components/toast";
 export * from "./components/touchable";

@@ -1,5 +1,6 @@
+import { styled } from "@tamagui/core";
+import { YStack, type YStackProps } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { styled, YStack, type YStackProps } from "tamagui";
 
 export const Card = styled(YStack, {
   padding: "$4",

@@ -1,7 +1,8 @@
+import { styled } from "@tamagui/core";
+import { XStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { styled, XStack } from "tamagui";
 import { MIN_TARGET_SIZE } from "../theme/config";
 import { Icon } from "./icon";
 import type { OptionValue, SingleChoiceProps } from "./option";

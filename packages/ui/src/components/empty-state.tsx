@@ -1,6 +1,7 @@
+import { View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { View, YStack } from "tamagui";
 import { Icon } from "./icon";
 import { Text } from "./text";
 

@@ -1,8 +1,8 @@
+import { View } from "@tamagui/core";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps, type TextStyle } from "react-native";
-import { View } from "tamagui";
 import { FONT_FAMILY, MIN_TARGET_SIZE } from "../theme/config";
 import { useColors } from "../theme/use-colors";
 import { IconButton } from "./button";

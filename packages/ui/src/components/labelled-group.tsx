@@ -1,5 +1,5 @@
+import { isWeb, View, type ViewProps } from "@tamagui/core";
 import type { ReactNode } from "react";
-import { isWeb, View, type ViewProps } from "tamagui";
 
 /** A group that a screen reader announces as `label`, in place of its children. */
 export function LabelledGroup({ label, ...props }: ViewProps & { label: string }): ReactNode {

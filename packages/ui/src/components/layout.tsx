@@ -1,10 +1,11 @@
+import { styled, View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { styled, View, XStack, YStack } from "tamagui";
 import { MAX_COLUMN_WIDTH } from "../theme/config";
 import { Text } from "./text";
 
 export { View, XStack, YStack };
-export type { ViewProps } from "tamagui";
+export type { ViewProps } from "@tamagui/core";
 
 /** Centres its content on wide screens. */
 export const Column = styled(YStack, {

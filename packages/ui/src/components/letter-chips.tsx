@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { XStack } from "tamagui";
 import { MAX_COLUMN_WIDTH } from "../theme/config";
 import type { SingleChoiceProps } from "./option";
 import { Text } from "./text";

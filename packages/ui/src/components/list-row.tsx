@@ -1,7 +1,8 @@
+import { styled, View } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { styled, View, YStack } from "tamagui";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";

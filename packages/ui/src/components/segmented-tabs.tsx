@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { XStack } from "tamagui";
 import type { OptionValue, SingleChoiceProps } from "./option";
 import { Text } from "./text";
 import { Touchable } from "./touchable";

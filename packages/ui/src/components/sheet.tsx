@@ -1,8 +1,9 @@
+import { Theme, useThemeName, View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Theme, useThemeName, View, XStack, YStack } from "tamagui";
 import { MAX_COLUMN_WIDTH } from "../theme/config";
 import { IconButton } from "./button";
 import { Text } from "./text";

@@ -1,5 +1,6 @@
+import { styled, View } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { styled, View, XStack, YStack } from "tamagui";
 
 export const SkeletonBlock = styled(View, { backgroundColor: "$subtle", borderRadius: "$2" });
 

@@ -1,5 +1,5 @@
+import { styled, Text as TamaguiText, type GetProps } from "@tamagui/core";
 import type { FontVariant } from "react-native";
-import { styled, Text as TamaguiText, type GetProps } from "tamagui";
 
 const BODY = { fontSize: 15, lineHeight: 21, fontWeight: "500" } as const;
 const TABULAR_FIGURES: FontVariant[] = ["tabular-nums"];

@@ -1,5 +1,5 @@
+import { isWeb, styled, View, type GetProps } from "@tamagui/core";
 import type { ReactNode } from "react";
-import { isWeb, styled, View, type GetProps } from "tamagui";
 import { MIN_TARGET_SIZE } from "../theme/config";
 
 const TouchableFrame = styled(View, {

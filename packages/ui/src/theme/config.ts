@@ -1,5 +1,5 @@
 import { createAnimations } from "@tamagui/animations-react-native";
-import { createFont, createTamagui, createTokens, isWeb } from "tamagui";
+import { createFont, createTamagui, createTokens, isWeb } from "@tamagui/core";
 import { COLORS } from "./colors";
 
 export const MIN_TARGET_SIZE = 44;
@@ -45,6 +45,6 @@ export const tamaguiConfig = createTamagui({
 
 type AppConfig = typeof tamaguiConfig;
 
-declare module "tamagui" {
+declare module "@tamagui/core" {
   interface TamaguiCustomConfig extends AppConfig {}
 }

@@ -1,6 +1,7 @@
+import { TamaguiProvider } from "@tamagui/core";
+import { PortalProvider } from "@tamagui/portal";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TamaguiProvider } from "tamagui";
 import type { ColorScheme } from "./colors";
 import { tamaguiConfig } from "./config";
 
@@ -13,7 +14,7 @@ export function UiProvider({ colorScheme, children }: UiProviderProps): ReactNod
   const insets = useSafeAreaInsets();
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={colorScheme} insets={insets}>
-      {children}
+      <PortalProvider shouldAddRootHost>{children}</PortalProvider>
     </TamaguiProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { useThemeName } from "tamagui";
+import { useThemeName } from "@tamagui/core";
 import { COLORS, type ColorName } from "./colors";
 
 /** Returns the theme's raw colours, for components that cannot take a Tamagui token. */
