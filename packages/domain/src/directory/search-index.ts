@@ -1,5 +1,6 @@
 import type { AthleteRow } from "../athletes/athlete";
 import type { Club } from "../athletes/club";
+import { Bitset } from "./bitset";
 import { WordIndex } from "./word-index";
 
 export const NO_MATCH = 0;
@@ -11,6 +12,7 @@ const WHOLE_WORD_BONUS = 1;
 const FEDERATION_NUMBER = /^0*[1-9]\d{0,9}$/;
 
 export interface TermMatches {
+  athleteIndexes: Bitset;
   /** For each athlete index, NO_MATCH or a score that is higher for a better match. */
   scores: Uint8Array;
   maxScore: number;
@@ -21,6 +23,7 @@ export interface TermMatches {
 function addMatches(matches: TermMatches, athleteIndexes: readonly number[], score: number): void {
   const { scores } = matches;
   for (const index of athleteIndexes) {
+    matches.athleteIndexes.addValue(index);
     if ((scores[index] ?? NO_MATCH) < score) scores[index] = score;
   }
   matches.maxScore = Math.max(matches.maxScore, score);
@@ -44,8 +47,13 @@ export class SearchIndex {
   }
 
   matchTerm(term: string): TermMatches {
-    const scores = new Uint8Array(this.federationNumbers.length);
-    const matches = { scores, maxScore: NO_MATCH, matchCount: 0 };
+    const athleteCount = this.federationNumbers.length;
+    const matches: TermMatches = {
+      athleteIndexes: new Bitset(athleteCount),
+      scores: new Uint8Array(athleteCount),
+      maxScore: NO_MATCH,
+      matchCount: 0,
+    };
     const getBonus = (token: string): number => (token === term ? WHOLE_WORD_BONUS : 0);
     if (FEDERATION_NUMBER.test(term)) this.matchNumbers(matches, Number(term));
     for (const { token, values } of this.names.findPostings(term)) {

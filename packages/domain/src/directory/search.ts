@@ -37,23 +37,27 @@ function findByText(
   const terms = parseSearchTerms(text)
     .map((term) => directory.searchIndex.matchTerm(term))
     .sort((left, right) => left.matchCount - right.matchCount);
-  const rarestTermScores = terms[0]?.scores;
-  if (!rarestTermScores) return [];
+  const candidates = terms[0]?.athleteIndexes;
+  if (!candidates) return [];
   const maxScore = terms.reduce((total, term) => total + term.maxScore, 0);
 
   // The directory is in rating order, so each score needs only its first `maxCount` athletes.
   const athletesByScore = new Map<number, AthleteRow[]>();
-  const athleteCount = directory.athletes.length;
-  for (let index = 0; index < athleteCount; index += 1) {
-    if (!rarestTermScores[index]) continue;
+  // The highest score whose group is full. No later athlete with at most that score is needed.
+  let cutoffScore = NO_MATCH;
+  for (
+    let index = candidates.findNextValue(0);
+    index !== undefined && cutoffScore < maxScore;
+    index = candidates.findNextValue(index + 1)
+  ) {
     const score = sumScores(terms, index);
-    if (score === NO_MATCH) continue;
-    const group = athletesByScore.get(score) ?? [];
+    if (score <= cutoffScore) continue;
     const athlete = directory.athletes[index];
-    if (group.length === maxCount || !athlete || !matchesFilter(athlete, filter)) continue;
+    if (!athlete || !matchesFilter(athlete, filter)) continue;
+    const group = athletesByScore.get(score) ?? [];
     group.push(athlete);
     athletesByScore.set(score, group);
-    if (score === maxScore && group.length === maxCount) break;
+    if (group.length === maxCount) cutoffScore = score;
   }
   return [...athletesByScore].sort(([left], [right]) => right - left).flatMap(([, group]) => group);
 }
