@@ -18,7 +18,6 @@ import {
   type EncodedBody,
   type Encoding,
 } from "../http/encoded-body";
-import { createRowJsonCache } from "../http/list-json";
 import { createResponseCache } from "../http/response-cache";
 import { serializeJson } from "../http/send-json";
 import type { Dataset } from "./dataset";
@@ -129,7 +128,7 @@ export async function loadDataset(database: Database): Promise<Dataset> {
     hiddenNames: new Set(hiddenAthletes.flatMap(({ name }) => (name ? foldOuterWords(name) : []))),
     competitionsById: new Map(competitions.map((competition) => [competition.id, competition])),
     responseCache: createResponseCache(),
-    rowJsonCache: createRowJsonCache(),
+    rowJsonCache: new Map(),
     getDirectoryBody: createDirectoryEncoder(payload),
   };
 }

@@ -1,6 +1,5 @@
 import { hash } from "node:crypto";
-import { promisify } from "node:util";
-import { brotliCompress, brotliCompressSync, constants, gzip, gzipSync } from "node:zlib";
+import { compressContent } from "./compression";
 
 /** In order of preference. */
 export const ENCODINGS = ["br", "gzip", "identity"] as const;
@@ -17,22 +16,6 @@ const FAST_COMPRESSION = 1;
 export const HIGH_COMPRESSION = 6;
 
 const MIN_COMPRESSED_BYTES = 1024;
-// Below this size, dispatching to the thread pool costs more than compressing.
-const MIN_THREAD_POOL_BYTES = 32 * 1024;
-
-const brotliCompressAsync = promisify(brotliCompress);
-const gzipAsync = promisify(gzip);
-
-function compress(
-  content: Buffer,
-  encoding: "br" | "gzip",
-  level: number,
-): Buffer | Promise<Buffer> {
-  const isSmall = content.length < MIN_THREAD_POOL_BYTES;
-  if (encoding === "gzip") return (isSmall ? gzipSync : gzipAsync)(content, { level });
-  const params = { [constants.BROTLI_PARAM_QUALITY]: level };
-  return (isSmall ? brotliCompressSync : brotliCompressAsync)(content, { params });
-}
 
 /** `bytes` must already be in `encoding`. */
 export function createBody(bytes: Uint8Array, encoding: Encoding): EncodedBody {
@@ -48,5 +31,5 @@ export async function encodeBody(
   if (encoding === "identity" || content.length < MIN_COMPRESSED_BYTES) {
     return createBody(content, "identity");
   }
-  return createBody(await compress(content, encoding, level), encoding);
+  return createBody(await compressContent(content, encoding, level), encoding);
 }
