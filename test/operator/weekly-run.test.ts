@@ -102,11 +102,11 @@ test("matches are linked to an athlete who reaches the lists after playing them"
 });
 
 test("a hidden athlete stays hidden when their event is read again", async () => {
-  const { site, database, importFederation } = await createFederationFixture();
+  const { site, database, pool, importFederation } = await createFederationFixture();
   const { id, name } = findLinkedAthlete(site.world, listPlayedMatches(site.world)[0]!.a)!;
   const directory = await createTemporaryDirectory();
   const exportText = async () => {
-    await exportCsv(database, directory);
+    await exportCsv(pool, directory);
     const files = ["athletes.csv", "matches.csv"].map((file) =>
       readFile(join(directory, file), "utf8"),
     );

@@ -57,7 +57,7 @@ export interface MatchTable {
   phase: string | null;
   athlete_a_id: number | null;
   athlete_b_id: number | null;
-  /** The number that an event gave for someone on no list. Never served; it links and hides. */
+  /** An event's number for a side that no list confirms. Never served; it links and hides. */
   unlisted_id_a: number | null;
   unlisted_id_b: number | null;
   /** The name as published; readers prefer the athlete's own row when the side has an id. */

@@ -21,7 +21,7 @@ export interface RunOptions extends EventSelection {
 const SMALL_WORLD: WorldOptions = { size: 60, firstSeason: 2026, date: "2026-01-26" };
 
 // One database for each test file that imports this module, emptied before each test.
-const { database, url, runSource, selectRows, selectValues } = await setUpImportHarness();
+const { database, pool, url, runSource, selectRows, selectValues } = await setUpImportHarness();
 
 export function getRunInstant(date: string) {
   return `${date}T12:00:00-03:00`;
@@ -56,6 +56,7 @@ export async function createFederationFixture(worldOptions: Partial<WorldOptions
   return {
     site,
     database,
+    pool,
     databaseUrl: url,
     selectRows,
     selectValues,

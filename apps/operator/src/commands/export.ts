@@ -8,8 +8,8 @@ export function createExportCommand(context: CommandContext): Command {
     .description("write the published data as four CSV files, without hidden athletes")
     .argument("<directory>", "created if it does not exist")
     .action((outputDirectory: string) =>
-      runWithDatabase(context, async (database) => {
-        const paths = await exportCsv(database, outputDirectory, context.signal);
+      runWithDatabase(context, async (_database, pool) => {
+        const paths = await exportCsv(pool, outputDirectory, context.signal);
         for (const path of paths) context.stdout.write(`Wrote ${path}\n`);
       }),
     );

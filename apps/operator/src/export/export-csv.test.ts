@@ -1,21 +1,24 @@
 import { readFile } from "node:fs/promises";
 import { basename } from "node:path";
+import fc from "fast-check";
+import { sql } from "kysely";
 import { beforeEach, describe, expect, test } from "vitest";
 import { hideAthlete } from "../hiding/hide-athlete";
 import { createCsvSource } from "../sources/csv/csv-source";
+import { escapeCell, unescapeCell } from "../sources/csv/formula-escape";
 import { setUpImportHarness } from "../test/import-harness";
 import { createAthlete, createMatch, createRating, createScore } from "../test/records";
 import { createTemporaryDirectory } from "../test/temporary-files";
 import { exportCsv } from "./export-csv";
 
-const { clear, database, importFromFile, importFromSite, runSource, selectValues } =
+const { clear, database, pool, importFromFile, importFromSite, runSource, selectValues } =
   await setUpImportHarness();
 
-const CHILD = { id: 55501, name: "Zuleide Quaresma", ratingBefore: 3777, ratingChange: -333 };
+const CHILD = { id: 55501, name: "Zuleide Maria Quaresma", ratingBefore: 3777, ratingChange: -333 };
 const UNLISTED_CHILD = { id: 55502, name: "Yolanda Xavier" };
 
 async function exportFiles() {
-  const paths = await exportCsv(database, await createTemporaryDirectory());
+  const paths = await exportCsv(pool, await createTemporaryDirectory());
   const entries = await Promise.all(
     paths.map(async (path) => [basename(path), await readFile(path, "utf8")]),
   );
@@ -50,8 +53,27 @@ beforeEach(async () => {
 
 test("text that a spreadsheet would run is escaped, and a negative number is not", async () => {
   const { contents } = await exportFiles();
-  expect(contents["athletes.csv"]).toContain(`4,'=Cmd|' /c calc'!A0,F,"'@CLUBE;=1+1 - SP - SP",SP`);
+  expect(contents["athletes.csv"]).toContain(
+    `4,"'=Cmd|' /c calc'!A0",F,"'@CLUBE;=1+1 - SP - SP",SP`,
+  );
   expect(contents["matches.csv"]).toContain(",3777,-333,");
+});
+
+describe("an escaped cell", async () => {
+  const unit = fc.constantFrom("'", "=", "+", "-", "@", '"', "1", "a", "NULL", "\\N");
+  const texts = fc.sample(fc.string({ unit, maxLength: 4 }), 1000);
+  const { rows } = await sql<{ cell: string }>`
+    select ${escapeCell(sql`text`)} as cell from unnest(${texts}::text[]) as text
+  `.execute(database);
+  const cells = rows.map(({ cell }) => cell);
+
+  test("never starts a formula", () => {
+    expect(cells.filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
+  });
+
+  test("is read back unchanged", () => {
+    expect(cells.map(unescapeCell)).toEqual(texts);
+  });
 });
 
 describe.each([
@@ -87,6 +109,11 @@ describe("hidden athletes", () => {
   test("leave no number, name, rating, club or match key", async () => {
     const text = Object.values((await exportFiles()).contents).join("");
     expect(text).not.toMatch(/\b(5550\d|Zuleide|Quaresma|Yolanda|3777|3444|333|197300[78])\b/i);
+  });
+
+  test("leave no name on a side that has no number", async () => {
+    await importFromFile([createMatch({ athleteB: { name: "ZULEIDE  QUARESMA" } })]);
+    expect((await exportFiles()).contents["matches.csv"]).not.toContain("Zuleide");
   });
 
   test("leave their opponents' records whole", async () => {

@@ -1,44 +1,33 @@
 import { createWriteStream } from "node:fs";
 import { mkdir, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import type { Database } from "@set-a-set/database";
-import { stringify } from "csv-stringify/sync";
-import { sql } from "kysely";
+import { createDatabase } from "@set-a-set/database";
+import { sql, type RawBuilder } from "kysely";
+import type { Pool } from "pg";
+import { to as copyTo } from "pg-copy-streams";
 import { escapeCell } from "../sources/csv/formula-escape";
 import { EXPORT_FILES, type ExportFile } from "./export-queries";
 
-const FETCH_SIZE = sql.lit(2000);
+/** Excel reads a file as UTF-8 only if it starts with this. */
+const BYTE_ORDER_MARK = "\ufeff";
 
-/** Every cursor is read to its end, so the planner should not favour a fast first row. */
-const CONFIGURE_TRANSACTION = sql`set local cursor_tuple_fraction = 1; set local work_mem = '64MB'`;
+const BEGIN_TRANSACTION = `
+  begin isolation level repeatable read read only;
+  set local jit = off; set local work_mem = '64MB'; set local datestyle = iso
+`;
 
-async function* fetchBatches(transaction: Database, file: ExportFile): AsyncGenerator<unknown[]> {
-  const selections = Object.entries(file.columns).map(
-    ([column, expression]) => sql`${expression} as ${sql.id(column)}`,
-  );
-  await sql`
-    declare export_rows no scroll cursor for select ${sql.join(selections)} ${file.source}
-  `.execute(transaction);
-  for (;;) {
-    const { rows } = await sql`fetch ${FETCH_SIZE} from export_rows`.execute(transaction);
-    if (rows.length === 0) break;
-    yield rows;
-  }
-  await sql`close export_rows`.execute(transaction);
-}
-
-async function* generateCsv(transaction: Database, file: ExportFile): AsyncGenerator<string> {
-  const columns = Object.keys(file.columns);
-  // Excel reads a file as UTF-8 only if it starts with a byte order mark.
-  yield stringify([columns], { bom: true });
-  // The stream reads ahead, so PostgreSQL prepares one batch while the previous one is written.
-  const batches: AsyncIterable<unknown[]> = Readable.from(fetchBatches(transaction, file));
-  for await (const rows of batches) {
-    // A Brazilian spreadsheet splits at semicolons, so text that has one is quoted too.
-    yield stringify(rows, { columns, cast: { string: escapeCell }, quoted_match: ";" });
-  }
+function buildCopyStatement({ columns, textColumns, source }: ExportFile): RawBuilder<unknown> {
+  const selections = Object.entries(columns).map(([column, value]) => {
+    const cell = textColumns.includes(column) ? escapeCell(sql`nullif(${value}, '')`) : value;
+    return sql`${cell} as ${sql.id(column)}`;
+  });
+  // Text is always quoted, because a Brazilian spreadsheet would split it at a semicolon.
+  const quotedColumns = sql.join(textColumns.map((column) => sql.id(column)));
+  const quoteOption = textColumns.length > 0 ? sql`, force_quote (${quotedColumns})` : sql``;
+  return sql`
+    copy (select ${sql.join(selections)} ${source}) to stdout (format csv, header ${quoteOption})
+  `;
 }
 
 /**
@@ -46,7 +35,7 @@ async function* generateCsv(transaction: Database, file: ExportFile): AsyncGener
  * export in `outputDirectory` is replaced only when all four are complete.
  */
 export async function exportCsv(
-  database: Database,
+  pool: Pool,
   outputDirectory: string,
   signal?: AbortSignal,
 ): Promise<string[]> {
@@ -57,20 +46,21 @@ export async function exportCsv(
     const path = join(outputDirectory, file.fileName);
     return { file, path, temporaryPath: `${path}.partial` };
   });
+  const database = createDatabase(pool);
+  // Kysely cannot stream COPY, so it only compiles the statements.
+  const client = await pool.connect();
   try {
-    await database
-      .transaction()
-      .setIsolationLevel("repeatable read")
-      .execute(async (transaction) => {
-        await CONFIGURE_TRANSACTION.execute(transaction);
-        for (const { file, temporaryPath } of outputs) {
-          await pipeline(generateCsv(transaction, file), createWriteStream(temporaryPath), {
-            signal,
-          });
-        }
-      });
+    await client.query(BEGIN_TRANSACTION);
+    for (const { file, temporaryPath } of outputs) {
+      const output = createWriteStream(temporaryPath);
+      output.write(BYTE_ORDER_MARK);
+      const statement = buildCopyStatement(file).compile(database).sql;
+      await pipeline(client.query(copyTo(statement)), output, { signal });
+    }
     for (const { path, temporaryPath } of outputs) await rename(temporaryPath, path);
   } finally {
+    // Closing the connection ends the transaction, and a COPY that was interrupted.
+    client.release(true);
     for (const { temporaryPath } of outputs) await rm(temporaryPath, { force: true });
   }
   return outputs.map(({ path }) => path);

@@ -1,11 +1,15 @@
+import { MAX_SET_COUNT } from "@set-a-set/domain";
 import { sql, type RawBuilder } from "kysely";
 import { anonymizeMatchId } from "../hiding/anonymous-match-id";
 import { SIDE_A, SIDE_B, type SideColumns } from "../publish/matches/side-columns";
+import { foldOuterWords } from "../publish/names";
 
 export interface ExportFile {
   fileName: string;
   /** Each column's SQL expression, in the order of the header. */
   columns: Record<string, RawBuilder<unknown>>;
+  /** The columns that hold free text. */
+  textColumns: readonly string[];
   /** The rest of the query, with a total order. */
   source: RawBuilder<unknown>;
 }
@@ -13,8 +17,21 @@ export interface ExportFile {
 const HIDDEN_IDS = sql`(select athlete_id from hidden_athletes)`;
 const CLUB_LABEL = sql`clubs.name || coalesce(' - ' || clubs.state, '')`;
 
-function isHidden({ athleteId, unlistedId }: SideColumns): RawBuilder<boolean> {
-  return sql`coalesce(${sql.id(athleteId)}, ${sql.id(unlistedId)}) in ${HIDDEN_IDS}`;
+const HIDDEN_NAMES = sql`(select ${foldOuterWords(sql`name`)} from athletes where id in ${HIDDEN_IDS})`;
+
+/** A set that was not played is null, which `concat_ws` skips. */
+const SET_SCORES = Array.from({ length: MAX_SET_COUNT }, (_, index) => {
+  const setNumber = sql.lit(index + 1);
+  return sql`points_a[${setNumber}] || '-' || points_b[${setNumber}]`;
+});
+
+/** A side with no number may be a hidden athlete's if it has their first and last name. */
+function isHidden({ athleteId, unlistedId, name }: SideColumns): RawBuilder<boolean> {
+  const federationNumber = sql`coalesce(${sql.id(athleteId)}, ${sql.id(unlistedId)})`;
+  return sql`
+    case when ${federationNumber} is null then ${foldOuterWords(sql.id(name))} in ${HIDDEN_NAMES}
+    else ${federationNumber} in ${HIDDEN_IDS} end
+  `;
 }
 
 function selectUnlessHidden(side: SideColumns, column: string): RawBuilder<unknown> {
@@ -28,6 +45,7 @@ function selectSideDetails(side: SideColumns): ExportFile["columns"] {
 
 const ATHLETES_FILE: ExportFile = {
   fileName: "athletes.csv",
+  textColumns: ["name", "club"],
   columns: {
     federation_id: sql`athletes.id`,
     name: sql`athletes.name`,
@@ -48,6 +66,7 @@ const ATHLETES_FILE: ExportFile = {
 
 const CLUBS_FILE: ExportFile = {
   fileName: "clubs.csv",
+  textColumns: ["name", "city"],
   columns: {
     // An import removes one suffix, so a name that itself ends in its state needs a second.
     name: sql`case when name ~* ('[-–(] ?' || state || ' ?\\)?$') then ${CLUB_LABEL} else name end`,
@@ -66,6 +85,8 @@ const CLUBS_FILE: ExportFile = {
 
 const MATCHES_FILE: ExportFile = {
   fileName: "matches.csv",
+  // prettier-ignore
+  textColumns: ["match_id", "event_id", "competition", "level", "event_category", "phase", "name_a", "name_b"],
   columns: {
     match_id: sql`
       case when ${isHidden(SIDE_A)} or ${isHidden(SIDE_B)}
@@ -79,11 +100,7 @@ const MATCHES_FILE: ExportFile = {
     date: sql`date`,
     athlete_a: selectUnlessHidden(SIDE_A, SIDE_A.athleteId),
     athlete_b: selectUnlessHidden(SIDE_B, SIDE_B.athleteId),
-    sets: sql`
-      case when walkover then 'W.O.' else (
-        select string_agg(a || '-' || b, ' ') from unnest(points_a, points_b) as points (a, b)
-      ) end
-    `,
+    sets: sql`case when walkover then 'W.O.' else nullif(concat_ws(' ', ${sql.join(SET_SCORES)}), '') end`,
     sets_a: sql`sets_a`,
     sets_b: sql`sets_b`,
     winner: sql`winner_side`,
@@ -99,6 +116,7 @@ const MATCHES_FILE: ExportFile = {
 
 const RATINGS_FILE: ExportFile = {
   fileName: "ratings.csv",
+  textColumns: [],
   columns: {
     federation_id: sql`athlete_id`,
     week_start: sql`week_start`,

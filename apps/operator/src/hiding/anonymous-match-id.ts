@@ -8,5 +8,5 @@ export const ANONYMOUS_ID_PREFIX = "hidden-";
  */
 export function anonymizeMatchId(matchId: RawBuilder<unknown>): RawBuilder<string> {
   const hash = sql`sha256(convert_to((select secret from export_secret) || ${matchId}, 'UTF8'))`;
-  return sql`(${ANONYMOUS_ID_PREFIX} || left(encode(${hash}, 'hex'), 20))`;
+  return sql`(${sql.lit(ANONYMOUS_ID_PREFIX)} || left(encode(${hash}, 'hex'), 20))`;
 }

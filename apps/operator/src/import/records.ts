@@ -23,6 +23,8 @@ export interface RejectionRecord extends Rejection {
   kind: "rejection";
   /** Set for a rating list's row: the athlete is still listed, and keeps their stored values. */
   listedAthleteId?: number;
+  /** Set for a result card: the match is still published, and keeps its stored values. */
+  matchId?: string;
 }
 
 /** A row of a rating list or of an athletes file. */
@@ -82,6 +84,9 @@ export interface MatchRecord extends Located, Score {
   athleteA: MatchSideRecord;
   athleteB: MatchSideRecord;
   winnerSide: Side | null;
+  /** True if the source left the value out, so that it was derived from `sets`. */
+  isWinnerDerived?: boolean;
+  isSetCountDerived?: boolean;
 }
 
 export interface ProfileEvent {

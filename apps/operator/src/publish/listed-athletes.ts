@@ -7,7 +7,7 @@ const MAX_VANISHED_PERCENT = 5;
 const WAS_LISTED = sql`active and id in (select athlete_id from listed_athletes)`;
 const HAS_VANISHED = sql`
   ${WAS_LISTED} and not exists (select from staged_athletes where staged_athletes.id = athletes.id)
-    and id not in (select id from staged_rejected_athletes)
+    and not exists (select from staged_rejections where athlete_id = athletes.id)
 `;
 
 async function assertFewVanished({ transaction }: PublishContext): Promise<void> {

@@ -7,6 +7,11 @@ export function foldWords(text: Sql): Sql {
   return sql`trim(regexp_replace(lower(${unaccented}), '[^a-z0-9]+', ' ', 'g'))`;
 }
 
+/** SQL counterpart of the domain's `foldOuterWords`. */
+export function foldOuterWords(name: Sql): Sql {
+  return sql`regexp_replace(${foldWords(name)}, ' .* ', ' ')`;
+}
+
 /** Initials and particles are left out, because short forms add and drop them. */
 function listNameWords(name: Sql): Sql {
   const words = sql`regexp_replace(${foldWords(name)}, ' ([a-z]|d[aeo]|d[ao]s)(?= )', '', 'g')`;

@@ -5,6 +5,7 @@ import { publishAthletes } from "./athletes";
 import { publishClubs } from "./clubs";
 import { replaceDataVersion } from "./data-version";
 import { deactivateVanishedAthletes, recordListedAthletes } from "./listed-athletes";
+import { collectAffectedRows } from "./matches/affected-rows";
 import {
   publishCompetitions,
   resolveCompetitionIds,
@@ -15,8 +16,9 @@ import {
   linkNewlyListedAthletes,
   verifyStagedAthletes,
 } from "./matches/link-athletes";
-import { replaceDerivedIds, resolveMatchIds } from "./matches/match-identity";
+import { replaceOutdatedIds, resolveMatchIds } from "./matches/match-identity";
 import { mergeMatches } from "./matches/merge-matches";
+import { deleteWithdrawnMatches } from "./matches/withdrawn-matches";
 import { fitProfileMatches } from "./profiles/profile-matches";
 import { backfillSnapshots } from "./profiles/rating-history";
 import { executeStatement, type PublishContext } from "./publish-context";
@@ -48,14 +50,16 @@ async function publishAthleteData(context: PublishContext): Promise<ChangeCounts
 async function publishMatchData(context: PublishContext): Promise<ChangeCounts> {
   await verifyStagedAthletes(context);
   await resolveCompetitionIds(context);
-  const identifiedCount = await replaceDerivedIds(context);
+  const identifiedCount = await replaceOutdatedIds(context);
   await resolveMatchIds(context);
   await rejectRepeatedRows(context, "staged_matches", ["id"], "match");
+  await collectAffectedRows(context);
   return {
     "matches identified": identifiedCount,
     "names completed": await completeNamesFromEvents(context),
     "competitions changed": await publishCompetitions(context),
     "match sides linked": await linkNewlyListedAthletes(context),
+    "matches deleted": await deleteWithdrawnMatches(context),
     "matches changed": await mergeMatches(context),
     "matches rated": await fitProfileMatches(context),
   };

@@ -2,6 +2,7 @@ import {
   GENDERS,
   addCalendarDays,
   createSnapshots,
+  foldOuterWords,
   getCategoryForRating,
   orientMatches,
   selectCountedMatches,
@@ -13,7 +14,7 @@ import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { setUpImportHarness } from "../test/import-harness";
 import { createAthletes, createMatch, createRating } from "../test/records";
-import { foldWords } from "./names";
+import { foldOuterWords as foldOuterWordsInSql, foldWords } from "./names";
 import type { Sql } from "./publish-context";
 import { selectBandCategory } from "./rating-bands";
 
@@ -70,11 +71,14 @@ test("the weekly change agrees with the domain's snapshots", async () => {
   await fc.assert(property.beforeEach(clear), { numRuns: 5 });
 });
 
-test("SQL folds text as the domain does", async () => {
+test.each([
+  ["words", foldWords, (text: string) => splitWords(text).join(" ")],
+  ["the outer words", foldOuterWordsInSql, foldOuterWords],
+])("SQL folds %s as the domain does", async (_, foldInSql, foldInDomain) => {
   const text = fc.string({ unit: fc.constantFrom(..."aZ09 ÁãÇéñÜª'’-.\\%".split("")) });
   await fc.assert(
     fc.asyncProperty(text, async (value) => {
-      expect(await evaluate(foldWords(sql.val(value)))).toBe(splitWords(value).join(" "));
+      expect(await evaluate(foldInSql(sql.val(value)))).toBe(foldInDomain(value));
     }),
   );
 });

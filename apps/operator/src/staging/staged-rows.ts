@@ -92,6 +92,8 @@ function convertMatch(match: MatchRecord): ColumnValues {
     rated_week_a: athleteA.ratedWeek && getCachedWeekStart(athleteA.ratedWeek),
     rated_week_b: athleteB.ratedWeek && getCachedWeekStart(athleteB.ratedWeek),
     winner_side: match.winnerSide,
+    is_winner_derived: match.isWinnerDerived,
+    is_set_count_derived: match.isSetCountDerived,
     walkover: match.walkover,
     ...convertScore(match),
   };
@@ -141,8 +143,10 @@ function convertProfile(profile: ProfileRecord): StagedRow[] {
 export function convertToStagedRows(record: ImportRecord, today: CalendarDay): StagedRow[] {
   switch (record.kind) {
     case "rejection": {
-      const id = record.listedAthleteId;
-      return id === undefined ? [] : [{ table: "staged_rejected_athletes", values: { id } }];
+      const { listedAthleteId, matchId } = record;
+      if (listedAthleteId === undefined && matchId === undefined) return [];
+      const values = { athlete_id: listedAthleteId, match_id: matchId };
+      return [{ table: "staged_rejections", values }];
     }
     case "athlete":
       return [{ table: "staged_athletes", values: convertAthlete(record, today) }];

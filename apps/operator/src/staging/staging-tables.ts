@@ -7,7 +7,7 @@ const STAGING_TABLES = [
   "staged_units",
   "staged_clubs",
   "staged_athletes",
-  "staged_rejected_athletes",
+  "staged_rejections",
   "staged_ratings",
   "staged_matches",
   "staged_profiles",

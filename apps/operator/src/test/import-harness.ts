@@ -19,7 +19,7 @@ type Options = Partial<ImportOptions> & { today?: string };
 
 /** Creates one database for a test file and empties it before each test. */
 export async function setUpImportHarness() {
-  const { database, url, drop } = await createTestDatabase();
+  const { database, pool, url, drop } = await createTestDatabase();
   const clear = async () => {
     const statements = TABLES_IN_DELETION_ORDER.map((table) => `delete from ${table}`);
     await sql.raw(statements.join(";")).execute(database);
@@ -52,6 +52,7 @@ export async function setUpImportHarness() {
 
   return {
     database,
+    pool,
     url,
     clear,
     runSource,

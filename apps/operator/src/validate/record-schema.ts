@@ -25,6 +25,7 @@ const MAX_SET_POINTS = 999;
 const MAX_ID_LENGTH = 64;
 
 export const federationNumberSchema = createIntegerSchema("federation number", 1, MAX_INTEGER);
+export const matchIdSchema = createTextSchema("match id", MAX_ID_LENGTH);
 
 const location = z.string();
 const gender = z.enum(GENDERS);
@@ -68,7 +69,12 @@ export function createRecordSchema(latestDay: CalendarDay): z.ZodType<ImportReco
   });
 
   return z.discriminatedUnion("kind", [
-    z.object({ kind: z.literal("rejection"), location, cause: z.string() }),
+    z.object({
+      kind: z.literal("rejection"),
+      location,
+      cause: z.string(),
+      matchId: matchIdSchema.optional(),
+    }),
     z
       .object({
         kind: z.literal("athlete"),
@@ -107,7 +113,7 @@ export function createRecordSchema(latestDay: CalendarDay): z.ZodType<ImportReco
       .object({
         kind: z.literal("match"),
         location,
-        id: createTextSchema("match id", MAX_ID_LENGTH).optional(),
+        id: matchIdSchema.optional(),
         playOrder: z.int().optional(),
         eventId: createTextSchema("event id", MAX_ID_LENGTH).optional(),
         competitionName: createRequiredTextSchema("competition"),
@@ -118,6 +124,8 @@ export function createRecordSchema(latestDay: CalendarDay): z.ZodType<ImportReco
         athleteA: matchSide,
         athleteB: matchSide,
         winnerSide: z.enum(["A", "B"]).nullable(),
+        isWinnerDerived: z.boolean().optional(),
+        isSetCountDerived: z.boolean().optional(),
         walkover: z.boolean(),
         ...score,
       })

@@ -1,7 +1,7 @@
 import { addCalendarDays, type CalendarDay } from "@set-a-set/domain";
 import { z } from "zod";
 import type { ImportRecord, ProfileRecord, RejectionRecord } from "../import/records";
-import { createRecordSchema, federationNumberSchema } from "./record-schema";
+import { createRecordSchema, federationNumberSchema, matchIdSchema } from "./record-schema";
 
 /** Returns what is valid of `record`, with its text normalized, and a rejection for the rest. */
 export type RecordValidator = (record: ImportRecord) => ImportRecord[];
@@ -16,6 +16,7 @@ function rejectRecord(record: ImportRecord, issues: Issues): RejectionRecord {
     cause: [...messages].join("; "),
     listedAthleteId:
       record.kind === "athlete" ? federationNumberSchema.safeParse(record.id).data : undefined,
+    matchId: record.kind === "match" ? matchIdSchema.safeParse(record.id).data : undefined,
   };
 }
 

@@ -84,6 +84,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on matches (athlete_a_id);
     create index on matches (athlete_b_id);
     create index on matches (competition_id);
+    create index on matches (date);
+    create index on matches (unlisted_id_a) where unlisted_id_a is not null;
+    create index on matches (unlisted_id_b) where unlisted_id_b is not null;
 
     create table rating_snapshots (
       athlete_id integer not null references athletes,

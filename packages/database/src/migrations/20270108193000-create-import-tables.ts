@@ -5,7 +5,7 @@ const STAGING_TABLE_COLUMNS = {
   staged_athletes: `
     id integer, name text, gender text, club_id text collate "C", club_name text, club_state text,
     state text, category text, rating integer, active boolean, week_start date`,
-  staged_rejected_athletes: "id integer",
+  staged_rejections: 'athlete_id integer, match_id text collate "C"',
   staged_ratings: "athlete_id integer, week_start date, rating integer, category text",
   staged_matches: `
     id text collate "C", play_order bigint, date date, event_category text, phase text,
@@ -13,6 +13,7 @@ const STAGING_TABLE_COLUMNS = {
     athlete_a_id integer, unlisted_id_a integer, name_a text,
     athlete_b_id integer, unlisted_id_b integer, name_b text,
     winner_side text, walkover boolean, flagged boolean,
+    is_winner_derived boolean, is_set_count_derived boolean,
     sets_a smallint, sets_b smallint, points_a smallint[], points_b smallint[],
     rating_before_a integer, rating_change_a integer, rated_week_a date,
     rating_before_b integer, rating_change_b integer, rated_week_b date`,

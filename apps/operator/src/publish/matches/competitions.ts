@@ -88,7 +88,8 @@ export async function updateCompetitionDates(context: PublishContext): Promise<v
     rows: sql`
       select competition_id as id, min(date) as start_date, max(date) as end_date,
         extract(year from min(date))::integer as season
-      from matches group by competition_id
+      from matches where competition_id in (select id from affected_competitions)
+      group by competition_id
     `,
     keyColumns: ["id"],
     valueColumns: ["start_date", "end_date", "season"],
@@ -97,7 +98,8 @@ export async function updateCompetitionDates(context: PublishContext): Promise<v
     context,
     sql`
       delete from competitions
-      where not exists (select from matches where competition_id = competitions.id)
+      where id in (select id from affected_competitions)
+        and not exists (select from matches where competition_id = competitions.id)
     `,
   );
 }

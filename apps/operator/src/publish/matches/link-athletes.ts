@@ -11,8 +11,7 @@ async function unlinkUnverifiedSide(context: PublishContext, side: SideColumns):
     context,
     sql`
       update staged_matches
-      set ${athleteId} = null,
-        ${sql.id(side.unlistedId)} = nullif(${athleteId}, (select id from athletes where id = ${athleteId}))
+      set ${athleteId} = null, ${sql.id(side.unlistedId)} = ${athleteId}
       where ${athleteId} is not null and not exists (
         select from athletes
         where id = ${athleteId} and ${isCompatibleName(sql`athletes.name`, sql.id(side.name))}

@@ -3,18 +3,21 @@ import { ANONYMOUS_ID_PREFIX, anonymizeMatchId } from "../../hiding/anonymous-ma
 import { foldWords } from "../names";
 import { executeStatement, hasRows, type PublishContext, type Sql } from "../publish-context";
 import { deriveCompetitionId } from "./competitions";
-import { SIDES } from "./side-columns";
+import { CARD_SET_COUNT, SIDES } from "./side-columns";
+import { WITHDRAWN_MATCHES } from "./withdrawn-matches";
 
 const DERIVED_ID_PREFIX = sql.lit("csv-");
-const HAS_DERIVED_ID = sql`id like ${DERIVED_ID_PREFIX} || '%'`;
 
-/** Describes a match by its date, phase, athletes and sets, whichever side each athlete is on. */
+/**
+ * Describes a match by its date, phase, athletes and sets, whichever side each athlete is on.
+ * Sets 6 and 7 are left out, so that a result card and the complete score are one match.
+ */
 function describeMatch(alias: string): Sql {
   const sides = sql.join(
     SIDES.map((side) => {
       const name = foldWords(sql.id(alias, side.name));
       const athlete = sql`coalesce(${sql.id(alias, side.athleteId)}::text, ${name})`;
-      return sql`concat(${athlete}, ${sql.id(alias, side.points)}) collate "C"`;
+      return sql`concat(${athlete}, ${sql.id(alias, side.points)}[1:${CARD_SET_COUNT}]) collate "C"`;
     }),
   );
   const date = sql`to_char(${sql.id(alias, "date")}, 'YYYY-MM-DD')`;
@@ -36,12 +39,14 @@ const RESTORE_ANONYMIZED_IDS = sql`
     and stored.competition_id in (${ANONYMIZED_COMPETITIONS})
 `;
 
-/** A match first imported without an id takes the id under which it now arrives. */
-const REPLACE_DERIVED_IDS = sql`
+/** A match that was imported without an id, or under an earlier key, takes the id that it has now. */
+const REPLACE_OUTDATED_IDS = sql`
   with unidentified as materialized (
     select * from matches as stored
-    where ${HAS_DERIVED_ID}
+    where id like ${DERIVED_ID_PREFIX} || '%'
+      and date in (select date from staged_matches where id is not null)
       and not exists (select from staged_matches where id = stored.id)
+    union all ${WITHDRAWN_MATCHES}
   ), arriving as materialized (
     select * from staged_matches as staged
     where id is not null and date in (select date from unidentified)
@@ -93,9 +98,8 @@ const FILL_MISSING_IDS = sql`
 `;
 
 /** Returns the number of stored matches that took the id of a staged one. */
-export async function replaceDerivedIds(context: PublishContext): Promise<number> {
-  const hasDerivedIds = await hasRows(context, sql`select from matches where ${HAS_DERIVED_ID}`);
-  return hasDerivedIds ? executeStatement(context, REPLACE_DERIVED_IDS) : 0;
+export function replaceOutdatedIds(context: PublishContext): Promise<number> {
+  return executeStatement(context, REPLACE_OUTDATED_IDS);
 }
 
 /** Gives every staged match the id of the stored match that it repeats, or a new one. */

@@ -24,7 +24,7 @@ describe("whose match", () => {
   test("a number whose name on record disagrees leaves the name alone", async () => {
     await importFromSite([...athletes, createMatch({ athleteB: { id: 2, name: "BIA PRADO" } })]);
     expect(await selectMatches()).toMatchObject([
-      { athlete_a_id: 1, athlete_b_id: null, unlisted_id_b: null, name_b: "Bia Prado" },
+      { athlete_a_id: 1, athlete_b_id: null, unlisted_id_b: 2, name_b: "Bia Prado" },
     ]);
   });
 
@@ -92,6 +92,12 @@ describe("a correction", () => {
     ]);
   });
 
+  test("that names another athlete updates the form of both", async () => {
+    await importFromFile([...createAthletes(3), ratedMatch]);
+    await importFromFile([createMatch({ eventId: "8", athleteA: { id: 3 } })]);
+    expect(await selectValues("select form from athletes order by id")).toEqual(["", "L", "W"]);
+  });
+
   test("can move a number to the namesake on the other side", async () => {
     const namesake = { name: "Ana Souza" };
     await importFromFile([...athletes, createMatch({ athleteB: namesake })]);
@@ -121,78 +127,28 @@ describe("a correction", () => {
   });
 });
 
-describe("identity", () => {
-  const withoutIds = { id: undefined, eventId: undefined };
+describe("a row that omits the winner and set counts", () => {
+  const omitted = { isWinnerDerived: true, isSetCountDerived: true };
+  const walkover = { walkover: true, sets: [], setsA: 0, setsB: 0, winnerSide: null };
+  const retirement = createMatch({ ...createScore("11-8 5-3"), winnerSide: "B" });
 
-  test("a row with no id repeats a stored match from either side", async () => {
-    await importFromSite([...athletes, createMatch()]);
-    const mirrored = { athleteA: { id: 2 }, athleteB: { id: 1 }, ...createScore("8-11 6-11 4-11") };
-    await importFromFile([
-      createMatch({ ...withoutIds, ...mirrored, competitionName: "COPA SAO PAULO" }),
-    ]);
-    expect(await selectValues("select id from matches")).toEqual(["100"]);
+  test("keeps those of a walkover, from either side", async () => {
+    await importFromFile([...athletes, createMatch({ ...walkover, setsA: 3, winnerSide: "A" })]);
+    const mirrored = { athleteA: { id: 2 }, athleteB: { id: 1 } };
+    await importFromFile([createMatch({ ...walkover, ...omitted, ...mirrored })]);
+    expect(await selectMatches()).toMatchObject([{ athlete_b_id: 1, winner_side: "B", sets_b: 3 }]);
   });
 
-  test("a row with no ids finds its match among events of one name", async () => {
-    await importFromSite([
-      ...athletes,
-      createMatch(),
-      createMatch({ id: "101", eventId: "8", date: "2025-02-08" }),
-    ]);
-    expect(await importFromFile([createMatch(withoutIds)])).toMatchObject({ rowsChanged: 0 });
+  test("keeps those of a retirement", async () => {
+    await importFromFile([...athletes, retirement]);
+    await importFromFile([createMatch({ ...createScore("11-8 5-3"), ...omitted })]);
+    expect(await selectMatches()).toMatchObject([{ winner_side: "B" }]);
   });
 
-  test("the federation's match replaces the same one from a backfill", async () => {
-    await importFromFile([...athletes, createMatch(withoutIds)]);
-    await importFromSite([...athletes, createMatch()]);
-    expect(await selectMatches()).toMatchObject([{ id: "100", competition_id: "7" }]);
-  });
-
-  test("giving a match its id is a change that readers see", async () => {
-    await importFromFile([...athletes, createMatch({ id: undefined })]);
-    expect(await importFromFile([createMatch()])).toMatchObject({ rowsChanged: 1 });
-  });
-
-  test("the same pair and score in another phase is another match", async () => {
-    await importFromFile([
-      ...athletes,
-      createMatch(withoutIds),
-      createMatch({ ...withoutIds, phase: "Grupo 01" }),
-    ]);
-    expect(await selectMatches()).toHaveLength(2);
-  });
-
-  test("derived ids never change, since databases store them", async () => {
-    await importFromFile([...athletes, createMatch(withoutIds)]);
-    expect(await selectRows("select id, competition_id from matches")).toMatchInlineSnapshot(`
-      [
-        {
-          "competition_id": "2025-bb9803ab61e9",
-          "id": "csv-636e93aa889746d2f4f9",
-        },
-      ]
-    `);
-  });
-
-  test("a competition with no event id is its name and season", async () => {
-    const dates = ["2024-03-08", "2025-03-08", "2025-03-09"];
-    await importFromFile([
-      ...athletes,
-      ...dates.map((date) => createMatch({ ...withoutIds, date })),
-    ]);
-    expect(await selectValues("select season from competitions order by season")).toEqual([
-      2024, 2025,
-    ]);
-  });
-
-  test("of two rows with one id, the earlier is reported", async () => {
-    const { rejections } = await importFromFile([
-      ...athletes,
-      createMatch({ location: "first", phase: "Grupo 01" }),
-      createMatch(),
-    ]);
-    expect(rejections).toMatchObject([{ location: "first" }]);
-    expect(await selectMatches()).toMatchObject([{ phase: "Final" }]);
+  test("derives them from corrected sets", async () => {
+    await importFromFile([...athletes, retirement]);
+    await importFromFile([createMatch(omitted)]);
+    expect(await selectMatches()).toMatchObject([{ winner_side: "A", sets_a: 3, flagged: false }]);
   });
 });
 

@@ -2,6 +2,7 @@ import type { MatchTable } from "@set-a-set/database";
 import { sql } from "kysely";
 import { mergeRows } from "../merge-rows";
 import type { PublishContext, Sql } from "../publish-context";
+import { completeStagedResults } from "./complete-results";
 import { getPlayOrderOffset, reorderCompleteDays } from "./play-order";
 import {
   SIDES,
@@ -11,11 +12,9 @@ import {
   type SideColumns,
   type SideField,
 } from "./side-columns";
+import { IS_MIRRORED, STORED_WINNER_SIDE, isSameAthlete, selectStoredField } from "./stored-sides";
 
 type MatchValues = Partial<Record<keyof MatchTable, Sql>>;
-
-/** Result cards show this many sets; profiles supply the rest. */
-export const CARD_SET_COUNT = sql.lit(5);
 
 const SIDE_FIELDS = [
   "athleteId",
@@ -24,44 +23,15 @@ const SIDE_FIELDS = [
   "ratingBefore",
   "ratingChange",
   "ratedWeek",
+  "setCount",
   "points",
 ] as const;
-
-/** True if the incoming score is the stored one, cut to the sets that a card shows. */
-const IS_TRUNCATED_SCORE = sql`(
-  cardinality(stored.points_a) > ${CARD_SET_COUNT}
-  and (incoming.sets_a, incoming.sets_b) = (stored.sets_a, stored.sets_b)
-  and incoming.points_a = stored.points_a[1:${CARD_SET_COUNT}]
-  and incoming.points_b = stored.points_b[1:${CARD_SET_COUNT}]
-)`;
-
-function keepCompleteScore(column: keyof MatchTable): Sql {
-  const [stored, incoming] = [sql.id("stored", column), sql.id("incoming", column)];
-  return sql`case when ${IS_TRUNCATED_SCORE} then ${stored} else ${incoming} end`;
-}
-
-function isSameAthlete(incomingSide: SideColumns, storedSide: SideColumns): Sql {
-  return sql`coalesce(
-    ${sql.id("incoming", incomingSide.athleteId)} = ${sql.id("stored", storedSide.athleteId)},
-    ${sql.id("incoming", incomingSide.name)} = ${sql.id("stored", storedSide.name)},
-    false
-  )`;
-}
-
-/** True if the incoming row has the stored athletes on opposite sides. */
-const IS_MIRRORED = sql`(
-  (${isSameAthlete(SIDE_A, SIDE_B)} or ${isSameAthlete(SIDE_B, SIDE_A)})
-  and not ${isSameAthlete(SIDE_A, SIDE_A)} and not ${isSameAthlete(SIDE_B, SIDE_B)}
-)`;
 
 /** Keeps what is stored about the athlete on `side` wherever the incoming row does not carry it. */
 function mergeSide({ sourceName }: PublishContext, side: SideColumns): MatchValues {
   const oppositeSide = getOppositeSide(side);
   const getIncoming = (field: SideField): Sql => sql.id("incoming", side[field]);
-  const getStored = (field: SideField): Sql => sql`
-    case when ${IS_MIRRORED} then ${sql.id("stored", oppositeSide[field])}
-    else ${sql.id("stored", side[field])} end
-  `;
+  const getStored = (field: SideField): Sql => selectStoredField(side, field);
   const keepStoredIf = (condition: Sql, field: SideField): MatchValues => ({
     [side[field]]:
       sql`coalesce(${getIncoming(field)}, case when ${condition} then ${getStored(field)} end)`,
@@ -78,7 +48,7 @@ function mergeSide({ sourceName }: PublishContext, side: SideColumns): MatchValu
   // The points of a result that the federation reversed no longer belong to it.
   const keepsPoints =
     sourceName === "federation"
-      ? sql`${isUnchanged} and (incoming.winner_side is distinct from stored.winner_side) = ${IS_MIRRORED}`
+      ? sql`${isUnchanged} and incoming.winner_side is not distinct from ${STORED_WINNER_SIDE}`
       : isUnchanged;
   return {
     ...keepStoredIf(keepsNumber, "athleteId"),
@@ -91,11 +61,12 @@ function mergeSide({ sourceName }: PublishContext, side: SideColumns): MatchValu
 }
 
 export async function mergeMatches(context: PublishContext): Promise<number> {
+  await completeStagedResults(context);
   const offset = await getPlayOrderOffset(context);
   await reorderCompleteDays(context, offset);
   const copiedColumns = [
     ...(["competition_id", "date", "event_category", "phase"] as const),
-    ...(["winner_side", "walkover", "flagged", "sets_a", "sets_b"] as const),
+    ...(["winner_side", "walkover", "flagged"] as const),
     ...SIDES.flatMap((side) => SIDE_FIELDS.map((field) => side[field])),
   ];
   return mergeRows(context, {
@@ -111,9 +82,6 @@ export async function mergeMatches(context: PublishContext): Promise<number> {
       play_order: sql`coalesce(given_play_order, stored.play_order)`,
       event_category: sql`coalesce(incoming.event_category, stored.event_category)`,
       phase: sql`coalesce(incoming.phase, stored.phase)`,
-      points_a: keepCompleteScore("points_a"),
-      points_b: keepCompleteScore("points_b"),
-      flagged: keepCompleteScore("flagged"),
       ...mergeSide(context, SIDE_A),
       ...mergeSide(context, SIDE_B),
     },

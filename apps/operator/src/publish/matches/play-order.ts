@@ -2,13 +2,14 @@ import { sql } from "kysely";
 import { executeStatement, type PublishContext } from "../publish-context";
 
 /** Above every federation match key, so that a file's matches follow the federation's on one day. */
-const FIRST_FILE_PLAY_ORDER = 10 ** 12;
+export const FIRST_FILE_PLAY_ORDER = 10 ** 12;
 
-/** Returns the number to add to a staged `row_order` to order it after every stored match. */
+/** Returns the number to add to a staged `row_order` to order it after the stored matches of its day. */
 export async function getPlayOrderOffset({ transaction }: PublishContext): Promise<number> {
   const { maxPlayOrder } = await transaction
     .selectFrom("matches")
     .select((query) => query.fn.max<number | null>("play_order").as("maxPlayOrder"))
+    .where(sql<boolean>`date in (select date from staged_matches)`)
     .executeTakeFirstOrThrow();
   return Math.max(maxPlayOrder ?? 0, FIRST_FILE_PLAY_ORDER);
 }

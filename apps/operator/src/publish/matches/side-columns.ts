@@ -1,5 +1,9 @@
 import type { MatchTable } from "@set-a-set/database";
 import type { Side } from "@set-a-set/domain";
+import { sql } from "kysely";
+
+/** Result cards show this many sets; profiles supply the rest. */
+export const CARD_SET_COUNT = sql.lit(5);
 
 export type SideField =
   | "athleteId"
@@ -8,6 +12,7 @@ export type SideField =
   | "ratingBefore"
   | "ratingChange"
   | "ratedWeek"
+  | "setCount"
   | "points";
 
 /** The names of the columns of `matches` that describe one side. */
@@ -21,6 +26,7 @@ export const SIDE_A: SideColumns = {
   ratingBefore: "rating_before_a",
   ratingChange: "rating_change_a",
   ratedWeek: "rated_week_a",
+  setCount: "sets_a",
   points: "points_a",
 };
 
@@ -32,6 +38,7 @@ export const SIDE_B: SideColumns = {
   ratingBefore: "rating_before_b",
   ratingChange: "rating_change_b",
   ratedWeek: "rated_week_b",
+  setCount: "sets_b",
   points: "points_b",
 };
 

@@ -1,6 +1,5 @@
 import { sql } from "kysely";
-import { CARD_SET_COUNT } from "../matches/merge-matches";
-import { SIDES, getOppositeSide, type SideColumns } from "../matches/side-columns";
+import { CARD_SET_COUNT, SIDES, getOppositeSide, type SideColumns } from "../matches/side-columns";
 import { updateChangedRows } from "../merge-rows";
 import { isCompatibleName } from "../names";
 import { executeStatement, hasRows, type PublishContext, type Sql } from "../publish-context";
@@ -51,7 +50,8 @@ function selectCandidates(side: SideColumns): Sql {
     join matches as stored on ${sql.id("stored", side.athleteId)} = pending.athlete_id
       and ${getCardSets("stored")} = ${getCardSets("pending")}
     join competitions on competitions.id = stored.competition_id
-    where pending.date between start_date - ${MAX_DATE_OFFSET_DAYS}
+    where pending.athlete_id in (select id from affected_athletes)
+      and pending.date between start_date - ${MAX_DATE_OFFSET_DAYS}
         and end_date + ${MAX_DATE_OFFSET_DAYS}
       and (stored.walkover or array[stored.sets_a, stored.sets_b] = case when ${isMirrored}
         then array[pending.sets_b, pending.sets_a] else array[pending.sets_a, pending.sets_b] end)

@@ -64,8 +64,8 @@ export const BOOLEAN = createChoiceType("true or false", [
 ]);
 
 export const GENDER = createChoiceType<Gender>("M or F", [
-  ["M", "M", "male", "masculino", "masc", "mas"],
-  ["F", "F", "female", "feminino", "fem"],
+  ["M", "M", "male", "masculino", "masc", "masc.", "mas", "homem"],
+  ["F", "F", "female", "feminino", "fem", "fem.", "mulher"],
 ]);
 
 export const SIDE = createChoiceType<Side>("A or B", [
@@ -78,7 +78,17 @@ export const CATEGORY = createChoiceType<Category>(
   CATEGORIES.map((category) => [category, category, `Rating ${category}`]),
 );
 
+// prettier-ignore
+const STATE_NAMES: Record<StateCode, string> = {
+  AC: "Acre", AL: "Alagoas", AM: "Amazonas", AP: "Amapá", BA: "Bahia", CE: "Ceará",
+  DF: "Distrito Federal", ES: "Espírito Santo", GO: "Goiás", MA: "Maranhão", MG: "Minas Gerais",
+  MS: "Mato Grosso do Sul", MT: "Mato Grosso", PA: "Pará", PB: "Paraíba", PE: "Pernambuco",
+  PI: "Piauí", PR: "Paraná", RJ: "Rio de Janeiro", RN: "Rio Grande do Norte", RO: "Rondônia",
+  RR: "Roraima", RS: "Rio Grande do Sul", SC: "Santa Catarina", SE: "Sergipe", SP: "São Paulo",
+  TO: "Tocantins",
+};
+
 export const STATE = createChoiceType<StateCode>(
   "one of the 27 state codes",
-  STATE_CODES.map((state) => [state, state]),
+  STATE_CODES.map((state) => [state, state, STATE_NAMES[state]]),
 );

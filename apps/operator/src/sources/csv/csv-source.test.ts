@@ -28,6 +28,10 @@ test.each([
     "semicolons and a thousands separator",
     `${HEADER}\n${ROW}`.replaceAll(",", ";").replace("1420", "1.420"),
   ],
+  [
+    "words for the gender and state",
+    `${HEADER}\n4471,Ana Conceição,Mulher,Clube - SP,sao paulo,C,1420`,
+  ],
   ["tabs", `${HEADER}\n${ROW}`.replaceAll(",", "\t")],
   ["a title and empty rows", `sep=,\n"Atletas; março" de 2025\n\n${HEADER}\n,,,,,,\n${ROW}\n\n`],
   ["a title of two lines", `"Atletas\r\nmarço"\r\n${HEADER}\r\n${ROW}`],
@@ -81,6 +85,14 @@ test.each([
   ["11-8 11-6 11-4,3,1,", { setsA: 3, setsB: 1 }],
   ["wo,0,3,", { walkover: true, winnerSide: "B" }],
   ["wo,,,", { walkover: true, winnerSide: null }],
+  ["0x3 (W.O.),,,", { walkover: true, sets: [], setsB: 3, winnerSide: "B" }],
+  ["11-0 11-0 11-0 wo,,,", { walkover: true, sets: [], setsA: 3, winnerSide: "A" }],
+  ["1x3,,,", { sets: [], setsA: 1, setsB: 3, winnerSide: "B" }],
+  ["3-1,0,3,", { sets: [{ pointsA: 3, pointsB: 1 }], setsA: 0, setsB: 3 }],
+  ["3x1 11-8 9-11 11-6 11-4,,,", { setsA: 3, setsB: 1 }],
+  ["11-8 11-9 2-0 desist.,,,B", { walkover: false, sets: [{}, {}, {}], winnerSide: "B" }],
+  ["11-8 11-9 2-0 desist.,,,", { kind: "rejection" }],
+  ["11-8 wo,,,", { kind: "rejection" }],
 ])("the result %s is %j", async (result, expected) => {
   expect(await readCsv(`${MATCHES_HEADER}\nCopa,10/03/2025,1,2,${result}`)).toMatchObject([
     expected,

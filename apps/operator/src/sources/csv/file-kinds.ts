@@ -1,77 +1,14 @@
-import { getWinnerSide, type CalendarDay } from "@set-a-set/domain";
-import type { ImportRecord, MatchRecord, MatchSideRecord } from "../../import/records";
-import {
-  BOOLEAN,
-  CATEGORY,
-  GENDER,
-  ID,
-  INTEGER,
-  SIDE,
-  STATE,
-  TEXT,
-  type CellType,
-} from "./cell-types";
+import type { CalendarDay } from "@set-a-set/domain";
+import type { ImportRecord } from "../../import/records";
+import { BOOLEAN, CATEGORY, GENDER, INTEGER, STATE, TEXT, type CellType } from "./cell-types";
 import type { CsvRow } from "./csv-row";
-import { SCORE } from "./score-cell";
+import { readMatch } from "./match-row";
 
 export interface FileKind {
   name: string;
   requiredColumns: readonly string[];
   optionalColumns: readonly string[];
   readRecord: (row: CsvRow, dateType: CellType<CalendarDay>) => ImportRecord;
-}
-
-type SideColumns = Record<keyof MatchSideRecord, string>;
-
-function getSideColumns(suffix: "a" | "b"): SideColumns {
-  return {
-    id: `athlete_${suffix}`,
-    name: `name_${suffix}`,
-    ratingBefore: `rating_before_${suffix}`,
-    ratingChange: `rating_change_${suffix}`,
-    ratedWeek: `rated_week_${suffix}`,
-  };
-}
-
-const COLUMNS_A = getSideColumns("a");
-const COLUMNS_B = getSideColumns("b");
-
-function readSide(
-  row: CsvRow,
-  columns: SideColumns,
-  dateType: CellType<CalendarDay>,
-): MatchSideRecord {
-  return {
-    id: row.readOptional(columns.id, INTEGER),
-    name: row.readOptional(columns.name, TEXT),
-    ratingBefore: row.readOptional(columns.ratingBefore, INTEGER),
-    ratingChange: row.readOptional(columns.ratingChange, INTEGER),
-    ratedWeek: row.readOptional(columns.ratedWeek, dateType),
-  };
-}
-
-function readMatch(row: CsvRow, dateType: CellType<CalendarDay>): MatchRecord {
-  const score = row.readOptional("sets", SCORE);
-  const setsA = row.readOptional("sets_a", INTEGER) ?? score?.setsA ?? 0;
-  const setsB = row.readOptional("sets_b", INTEGER) ?? score?.setsB ?? 0;
-  return {
-    kind: "match",
-    location: row.location,
-    id: row.readOptional("match_id", ID),
-    eventId: row.readOptional("event_id", ID),
-    competitionName: row.readRequired("competition", TEXT),
-    level: row.readOptional("level", TEXT),
-    eventCategory: row.readOptional("event_category", TEXT),
-    phase: row.readOptional("phase", TEXT),
-    date: row.readRequired("date", dateType),
-    athleteA: readSide(row, COLUMNS_A, dateType),
-    athleteB: readSide(row, COLUMNS_B, dateType),
-    sets: score?.sets ?? [],
-    walkover: score?.walkover ?? false,
-    setsA,
-    setsB,
-    winnerSide: row.readOptional("winner", SIDE) ?? getWinnerSide({ setsA, setsB }),
-  };
 }
 
 export const FILE_KINDS: readonly FileKind[] = [

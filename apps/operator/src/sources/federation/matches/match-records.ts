@@ -47,17 +47,18 @@ function createCardRecord(
   card: ResultCard,
   resolveEntrant: (cardName: string) => Entrant,
 ): CardRecord {
-  const location = `Event ${draw.eventId}, match ${card.key}`;
+  const id = String(card.key);
+  const location = `Event ${draw.eventId}, match ${id}`;
+  const rejection = { kind: "rejection", location, matchId: id } as const;
   const date = parseSiteDate(card.date);
-  if (!date)
-    return { kind: "rejection", location, cause: `date "${card.date}" is not a valid dd/MM/yyyy` };
+  if (!date) return { ...rejection, cause: `date "${card.date}" is not a valid dd/MM/yyyy` };
   const score = parseCardScore(card);
-  if (!score) return { kind: "rejection", location, cause: "a score cell is not a number" };
+  if (!score) return { ...rejection, cause: "a score cell is not a number" };
   const { category, phase } = splitTitle(card.title, draw.categoryName);
   return {
     kind: "match",
     location,
-    id: String(card.key),
+    id,
     playOrder: card.key,
     eventId: String(draw.eventId),
     competitionName: draw.eventName,
