@@ -69,7 +69,7 @@ export function AthleteListRow({
           <Text variant="caption" muted>
             {athlete.active
               ? t("category.name", { category: athlete.category })
-              : t("athlete.inactive")}
+              : t(`athlete.inactive.${athlete.gender}`)}
           </Text>
         )}
       </YStack>

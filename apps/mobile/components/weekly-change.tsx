@@ -10,7 +10,8 @@ export function WeeklyChange({
   ...props
 }: TextProps & { athlete: AthleteRow }): ReactNode {
   const { t } = useTranslation();
-  if (!athlete.active) return <Badge paddingVertical="$0.5">{t("athlete.inactive")}</Badge>;
+  if (!athlete.active)
+    return <Badge paddingVertical="$0.5">{t(`athlete.inactive.${athlete.gender}`)}</Badge>;
   return (
     <ChangeIndicator change={athlete.weeklyChange} variant="small" fontWeight="700" {...props} />
   );

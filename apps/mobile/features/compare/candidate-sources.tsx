@@ -9,7 +9,7 @@ import {
   type Gender,
   type StateCode,
 } from "@set-a-set/domain";
-import { ChipRow } from "@set-a-set/ui";
+import { ChipScroller } from "@set-a-set/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StateFilter } from "@/components/filters";
@@ -74,7 +74,7 @@ export function DivisionCandidates({
       emptyTitle={t("ranking:division.empty")}
       onEndReached={standings.loadMore}
       header={
-        <ChipRow>
+        <ChipScroller>
           <SelectChip
             label={t("gender.label")}
             options={GENDERS.map((value) => ({ value, label: t(`gender.${value}`) }))}
@@ -94,7 +94,7 @@ export function DivisionCandidates({
             value={division.state}
             onChange={(state) => setDivision({ ...division, state })}
           />
-        </ChipRow>
+        </ChipScroller>
       }
       {...selection}
     />

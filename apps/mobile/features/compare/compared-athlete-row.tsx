@@ -16,8 +16,8 @@ interface ComparedAthleteRowProps {
 
 export function ComparedAthleteRow({ column, action }: ComparedAthleteRowProps): ReactNode {
   const { t } = useTranslation();
-  const { id, name, active, category, state, club } = column.athlete;
-  const standing = active ? t("category.name", { category }) : t("athlete.inactive");
+  const { id, name, gender, active, category, state, club } = column.athlete;
+  const standing = active ? t("category.name", { category }) : t(`athlete.inactive.${gender}`);
   return (
     <StaticRow paddingVertical={6} paddingLeft="$3" paddingRight={action ? "$1" : "$3"} gap={0}>
       <RouteLink href={getAthleteHref(id)}>

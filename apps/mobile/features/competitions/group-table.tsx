@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { formatRecord, formatScore } from "@/lib/language/formatters";
 import { EntrantLink } from "./entrant-link";
 
-const CELL = { numeric: true, minWidth: 38, textAlign: "right" } as const;
+const CELL = { numeric: true, minWidth: 44, textAlign: "right" } as const;
 const COLUMNS = ["record", "sets", "points"] as const;
 
 function TableRow({ row }: { row: GroupRow }): ReactNode {

@@ -1,5 +1,5 @@
 import { ATHLETE_ORDERS } from "@set-a-set/domain";
-import { ChipRow } from "@set-a-set/ui";
+import { ChipScroller } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SelectChip } from "@/components/select-chip";
@@ -14,7 +14,7 @@ interface FollowFiltersProps {
 export function FollowFilters({ query, onChange }: FollowFiltersProps): ReactNode {
   const { t } = useTranslation("follows");
   return (
-    <ChipRow>
+    <ChipScroller>
       <SelectChip
         label={t("sort.label")}
         options={ATHLETE_ORDERS.map((value) => ({ value, label: t(`sort.${value}`) }))}
@@ -22,6 +22,6 @@ export function FollowFilters({ query, onChange }: FollowFiltersProps): ReactNod
         onChange={(order) => onChange({ ...query, order })}
       />
       <DivisionFilters value={query} onChange={(filter) => onChange({ ...query, ...filter })} />
-    </ChipRow>
+    </ChipScroller>
   );
 }

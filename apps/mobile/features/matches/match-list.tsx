@@ -124,9 +124,10 @@ export function MatchList({ history, selection }: MatchListProps): ReactNode {
       header={
         <>
           <AthleteLink athlete={history.athlete} />
-          {isFigureSelected ? (
+          {isFigureSelected && (
             <SelectionSummary history={history} selection={selection} matches={matches} />
-          ) : (
+          )}
+          {!isFigureSelected && allMatches.length > 0 && (
             <XStack gap="$2">
               <View flex={1}>
                 <SearchBox
