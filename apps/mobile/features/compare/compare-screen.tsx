@@ -5,24 +5,19 @@ import {
   shortenPersonName,
   type AthleteRow,
 } from "@set-a-set/domain";
-import { Button, CardsSkeleton, RowsCard, Text, YStack } from "@set-a-set/ui";
-import { Redirect, router, useLocalSearchParams } from "expo-router";
-import UserPlus from "lucide-react-native/icons/user-plus";
+import { Button, CardsSkeleton, Text, YStack } from "@set-a-set/ui";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Deferred } from "@/components/deferred";
-import { MissingAthleteRow } from "@/components/missing-athlete-row";
-import { RemoveAthleteButton } from "@/components/remove-athlete-button";
 import { ResourceView } from "@/components/resource-view";
-import { RouteLink } from "@/components/route-link";
 import { Screen } from "@/components/screen";
 import { ScreenScroll } from "@/components/screen-scroll";
 import { RatingGraph } from "@/features/rating-graph/rating-graph";
 import { ShareButton } from "@/features/share/share-button";
-import type { NamedAthlete } from "@/lib/records";
 import { parseComparedIds } from "@/lib/routing/compare-params";
 import { getCompareHref, getComparePickerHref } from "@/lib/routing/hrefs";
-import { ComparedAthleteRow } from "./compared-athlete-row";
+import { ComparedAthletesCard } from "./compared-athletes-card";
 import { FiguresSection } from "./figures-section";
 import { MeetingsSection } from "./meetings-section";
 import { useComparedAthletes } from "./use-compared-athletes";
@@ -63,46 +58,13 @@ export function CompareScreen(): ReactNode {
     ({ id }) => !histories.some(({ athlete }) => athlete.id === id),
   );
   const { figureRows, meetingsRows } = compareAthletes(athletes, histories);
-  // While no athlete can be shown, the first one's state stands for the whole screen.
+  // While no athlete can be shown, the screen shows the status of the first lookup.
   const blockingLookup = athletes.length === 0 ? lookups[0] : undefined;
-
-  function renderRemoveButton(athlete: NamedAthlete): ReactNode {
-    const otherIds = athleteIds.filter((id) => id !== athlete.id);
-    if (otherIds.length < MIN_COMPARED_COUNT) return null;
-    return (
-      <RemoveAthleteButton
-        athlete={athlete}
-        onPress={() => router.setParams({ athletes: otherIds.join(",") })}
-      />
-    );
-  }
 
   function renderComparison(): ReactNode {
     return (
       <>
-        <RowsCard>
-          {columns.map((column) => (
-            <ComparedAthleteRow
-              key={column.athlete.id}
-              column={column}
-              action={renderRemoveButton(column.athlete)}
-            />
-          ))}
-          {lookups.map(
-            ({ id, status }) =>
-              status !== "ready" && (
-                <MissingAthleteRow
-                  key={id}
-                  athlete={{ id, name: null }}
-                  status={status}
-                  action={renderRemoveButton({ id, name: null })}
-                />
-              ),
-          )}
-          <RouteLink href={getComparePickerHref(athleteIds)}>
-            <Button variant="plain" icon={UserPlus} label={t("edit")} />
-          </RouteLink>
-        </RowsCard>
+        <ComparedAthletesCard lookups={lookups} columns={columns} />
         {!isLoading && <MissingHistoriesNotice athletes={unsavedAthletes} />}
         <Deferred fallback={GRAPH_SKELETON}>
           {histories.length > 0 ? (

@@ -89,7 +89,7 @@ interface GroupSummaryProps {
   onSelect: (opponentId: string) => void;
 }
 
-/** The whole group in one card: my chance and points against each opponent. */
+/** The whole group in one card: the chance and points of `me` against each of `opponents`. */
 export function GroupSummary({ me, opponents, onSelect }: GroupSummaryProps): ReactNode {
   const { t } = useTranslation("groupSheet", { keyPrefix: "summary" });
   const { eventLevel } = useGroupSheet();

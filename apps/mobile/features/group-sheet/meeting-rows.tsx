@@ -15,7 +15,7 @@ interface MeetingRowsProps {
   matchup: Matchup;
 }
 
-/** My record against the opponent, which opens head-to-head, and our latest meeting. */
+/** The record of `myId` against `opponentId`, as a link to head-to-head, and their last meeting. */
 export function MeetingRows({
   myId,
   opponentId,

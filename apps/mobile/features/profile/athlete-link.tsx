@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { RouteLink } from "@/components/route-link";
 import { getAthleteHref } from "@/lib/routing/hrefs";
 
-/** Says whose screen this is, and opens their profile. */
+/** The athlete's avatar and name, as a link to their profile. */
 export function AthleteLink({ athlete }: { athlete: Pick<AthleteRow, "id" | "name"> }): ReactNode {
   return (
     <RouteLink href={getAthleteHref(athlete.id)}>

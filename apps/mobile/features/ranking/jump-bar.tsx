@@ -13,7 +13,7 @@ interface JumpBarProps {
   onJump: (target: JumpTarget) => void;
 }
 
-/** Stays under a list, so that my row and the first row are one tap away from anywhere in it. */
+/** A bar fixed under a list, with buttons that jump to the row of "me" and to the first row. */
 export function JumpBar({ filter, isAtTop, onJump }: JumpBarProps): ReactNode {
   const { t } = useTranslation("ranking");
   const myStanding = useMyStanding(filter);

@@ -42,7 +42,7 @@ export function StandingsList({
   const { category, state, playedSince } = filter;
   const showsNationalRank = !category && Boolean(state ?? playedSince);
   const athletes = pages.data?.athletes ?? [];
-  // A link can outlive its list, so `row` can be past the last row.
+  // The list may have shrunk since a link was shared, so `row` can be out of range.
   const scrollIndex = Math.min(row - offset, athletes.length) - VISIBLE_ROWS_ABOVE;
   // Thousands of newcomers can share the first position of the lowest category.
   const rowAfterMedals = athletes[MAX_MEDAL_COUNT];

@@ -32,7 +32,7 @@ function ClubRow({ club, athleteCount }: ClubSummary): ReactNode {
   );
 }
 
-/** Shows the best club and unfolds the others on request, so that athletes stay in view. */
+/** Shows the first of `clubs` and expands to the others on request, so that athletes stay in view. */
 export function FoundClubs({ clubs }: { clubs: readonly ClubSummary[] }): ReactNode {
   const { t } = useTranslation("search");
   const [isExpanded, setIsExpanded] = useState(false);

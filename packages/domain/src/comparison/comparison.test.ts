@@ -50,6 +50,15 @@ describe("compareAthletes", () => {
     expect(listValues(findRow("winRate", [winner, loser], [winner]))).toEqual([100, null]);
   });
 
+  it("totals the meetings of an athlete from the opponent's history alone", () => {
+    expect(listValues(findRow("meetings", [winner, loser], [winner]))).toEqual([1, -1]);
+  });
+
+  it("has no total of meetings while those with one opponent are unknown", () => {
+    const histories = [winner, loser, createHistory({ id: "3" })];
+    expect(listValues(findRow("meetings", histories, [winner]))).toEqual([1, null, null]);
+  });
+
   it("mirrors the grid of meetings", () => {
     const ids = ["1", "2", "3"];
     const pairs = fc.array(fc.shuffledSubarray(ids, { minLength: 2, maxLength: 2 }));

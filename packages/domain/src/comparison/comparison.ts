@@ -66,6 +66,12 @@ function createChangeFigure(athlete: AthleteRow, value: number | null): Figure |
   return athlete.active && value !== null ? { kind: "change", value } : null;
 }
 
+/** Returns null when the meetings with any opponent are unknown: a partial total would mislead. */
+function createMeetingsFigure(meetingsByOpponent: MeetingsRow): Figure | null {
+  if (meetingsByOpponent.includes(undefined)) return null;
+  return createRecordFigure(countRecord(meetingsByOpponent.flatMap((cell) => cell?.matches ?? [])));
+}
+
 /** Returns the change over TREND_WEEK_COUNT weeks, or since the first snapshot if that is later. */
 function calculateTrend({ snapshots }: AthleteHistory): number | null {
   const [first] = snapshots;
@@ -79,7 +85,7 @@ function calculateTrend({ snapshots }: AthleteHistory): number | null {
 function calculateFigures(
   athlete: AthleteRow,
   history: AthleteHistory | undefined,
-  meetingsRow: MeetingsRow,
+  meetingsByOpponent: MeetingsRow,
 ): Record<FigureName, Figure | null> {
   const matches = orientMatches(history?.matches ?? [], athlete.id);
   const peak = findPeakSnapshot(history?.snapshots ?? []);
@@ -89,7 +95,7 @@ function calculateFigures(
     trend: createChangeFigure(athlete, history ? calculateTrend(history) : null),
     peak: peak ? { kind: "rating", value: peak.rating } : null,
     lastTen: createRecordFigure(parseForm(athlete.form)),
-    meetings: createRecordFigure(countRecord(meetingsRow.flatMap((cell) => cell?.matches ?? []))),
+    meetings: createMeetingsFigure(meetingsByOpponent),
     winRate: createRateFigure(countRecord(matches)),
     stronger: createRateFigure(calculateStatistic("stronger", matches)),
     decidingSets: createRateFigure(calculateStatistic("deciding-sets", matches)),
@@ -106,12 +112,13 @@ export function compareAthletes(
   athletes: readonly AthleteRow[],
   histories: readonly AthleteHistory[],
 ): Comparison {
-  const columns = athletes.map((athlete) => {
+  const columns = athletes.map((athlete, athleteIndex) => {
     const history = histories.find((candidate) => candidate.athlete.id === athlete.id);
     const meetingsRow = athletes.map((opponent) =>
       findMeetings(histories, athlete.id, opponent.id),
     );
-    return { meetingsRow, figures: calculateFigures(athlete, history, meetingsRow) };
+    const meetingsByOpponent = meetingsRow.filter((_, index) => index !== athleteIndex);
+    return { meetingsRow, figures: calculateFigures(athlete, history, meetingsByOpponent) };
   });
   return {
     meetingsRows: columns.map(({ meetingsRow }) => meetingsRow),
