@@ -1,6 +1,7 @@
 import { Column } from "@set-a-set/ui";
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
+import { BatchedList } from "./batched-list";
 import { PauseWhenCovered } from "./pause-when-covered";
 import { useScreenScrollProps } from "./use-screen-scroll-props";
 
@@ -25,10 +26,11 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item>): ReactNode {
   return (
     <PauseWhenCovered>
-      <FlashList
+      <BatchedList
         {...useScreenScrollProps()}
         // Rows are replaced when a filter changes, so there is no row to keep in view.
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={250}
         onEndReachedThreshold={1.5}
         renderItem={({ item }) => <Column>{renderItem(item)}</Column>}
         ListHeaderComponent={
