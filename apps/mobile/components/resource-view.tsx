@@ -3,7 +3,7 @@ import { Button, EmptyState, ListSkeleton, View } from "@set-a-set/ui";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { HomeButton } from "./home-button";
 
@@ -21,9 +21,12 @@ export function ResourceView<Data>({
   children,
 }: ResourceViewProps<Data>): ReactNode {
   const { t } = useTranslation();
-  switch (resource.status) {
+  // Data arrives in a synchronous render, so the content mounts in a deferred one after it.
+  const deferredStatus = useDeferredValue(resource.status);
+  const status = resource.status === "ready" ? deferredStatus : resource.status;
+  switch (status) {
     case "ready":
-      return children(resource.data);
+      return resource.status === "ready" && children(resource.data);
     case "restoring":
       return null;
     case "loading":
@@ -46,9 +49,9 @@ export function ResourceView<Data>({
     case "failed":
       return (
         <EmptyState
-          icon={resource.status === "offline" ? WifiOff : CloudAlert}
-          title={t(`status.${resource.status}.title`)}
-          description={t(`status.${resource.status}.description`)}
+          icon={status === "offline" ? WifiOff : CloudAlert}
+          title={t(`status.${status}.title`)}
+          description={t(`status.${status}.description`)}
         >
           <Button
             variant="primary"

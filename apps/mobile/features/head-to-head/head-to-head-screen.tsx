@@ -3,7 +3,6 @@ import { YStack } from "@set-a-set/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { ScreenScroll } from "@/components/screen-scroll";
@@ -43,11 +42,7 @@ export function HeadToHeadScreen(): ReactNode {
               <Meetings key={opponentId} athleteId={athleteId} opponentId={opponentId} />
             ) : (
               <ResourceView resource={history}>
-                {(data) => (
-                  <Deferred>
-                    <PastOpponents history={data} />
-                  </Deferred>
-                )}
+                {(data) => <PastOpponents history={data} />}
               </ResourceView>
             )}
           </YStack>

@@ -2,7 +2,6 @@ import { useAthleteHistory } from "@set-a-set/api-client";
 import { Column, ListSkeleton } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { useAthleteParams } from "@/features/profile/use-athlete-params";
@@ -23,11 +22,7 @@ export function MatchesScreen(): ReactNode {
           </Column>
         }
       >
-        {(data) => (
-          <Deferred>
-            <MatchList history={data} selection={selection} />
-          </Deferred>
-        )}
+        {(data) => <MatchList history={data} selection={selection} />}
       </ResourceView>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { RatingSnapshot } from "@set-a-set/domain";
 import { useColors } from "@set-a-set/ui";
-import { useMemo, useState, type ReactNode } from "react";
+import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Line, Svg } from "react-native-svg";
 import { Chart, type ChartProps } from "./chart";
@@ -34,7 +34,9 @@ export function Plot({
   valueText,
 }: PlotProps): ReactNode {
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  // A new width draws the whole chart, which takes too long for one task.
+  const width = useDeferredValue(measuredWidth);
   const [tooltipWidth, setTooltipWidth] = useState(0);
   const layout = useMemo(
     () => createGraphLayout(seriesList, weeks, width),
@@ -51,7 +53,7 @@ export function Plot({
   }
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}>
       <View
         testID="rating-graph-tooltip"
         style={{ alignSelf: "flex-start", maxWidth: "100%", transform: [{ translateX: tooltipX }] }}

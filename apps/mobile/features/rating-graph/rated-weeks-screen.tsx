@@ -9,7 +9,6 @@ import {
 import { Text } from "@set-a-set/ui";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { ScreenList } from "@/components/screen-list";
@@ -33,26 +32,24 @@ export function RatedWeeksScreen(): ReactNode {
 
   return (
     <Screen title={t("list.title")}>
-      <Deferred>
-        <ScreenList
-          data={weeks}
-          keyExtractor={(week) => week.weekStart}
-          renderItem={(week) => (
-            <RatedWeekRow week={week} isPeak={week.weekStart === peak?.weekStart} />
-          )}
-          header={
-            data && (
-              <>
-                <AthleteLink athlete={data.athlete} />
-                <Text variant="small" muted>
-                  {t("list.description")}
-                </Text>
-              </>
-            )
-          }
-          footer={<ResourceView resource={history}>{() => null}</ResourceView>}
-        />
-      </Deferred>
+      <ScreenList
+        data={weeks}
+        keyExtractor={(week) => week.weekStart}
+        renderItem={(week) => (
+          <RatedWeekRow week={week} isPeak={week.weekStart === peak?.weekStart} />
+        )}
+        header={
+          data && (
+            <>
+              <AthleteLink athlete={data.athlete} />
+              <Text variant="small" muted>
+                {t("list.description")}
+              </Text>
+            </>
+          )
+        }
+        footer={<ResourceView resource={history}>{() => null}</ResourceView>}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useDebounce } from "use-debounce";
 
 const DEBOUNCE_MS = 250;
@@ -7,5 +8,7 @@ const MIN_QUERY_LENGTH = 2;
 export function useSearchText(text: string): string {
   const query = text.trim().length >= MIN_QUERY_LENGTH ? text.trim() : "";
   const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
-  return query === "" ? "" : debouncedQuery;
+  // A keystroke interrupts the render of the previous query's results.
+  const deferredQuery = useDeferredValue(debouncedQuery);
+  return query === "" ? "" : deferredQuery;
 }

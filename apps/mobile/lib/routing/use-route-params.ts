@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
+import { useDeferredValue } from "react";
 import * as v from "valibot";
 import type { RouteParams } from "./param-schemas";
 
@@ -9,6 +10,8 @@ import type { RouteParams } from "./param-schemas";
 export function useRouteParams<Params extends RouteParams>(
   schema: v.GenericSchema<unknown, Params>,
 ): [params: Params, setParams: (changes: Partial<Params>) => void] {
-  const params = v.parse(schema, useLocalSearchParams());
+  // A new view renders in the background. The router's object is new in every render; its JSON is not.
+  const paramsJson = useDeferredValue(JSON.stringify(useLocalSearchParams()));
+  const params = v.parse(schema, JSON.parse(paramsJson));
   return [params, (changes) => router.setParams(changes)];
 }
