@@ -1,4 +1,5 @@
 // Retakes the README's screenshots from a running `npm run dev`: npm run screenshots
+/// <reference lib="dom" />
 import { join } from "node:path";
 import { chromium, type Page } from "@playwright/test";
 import type { AthletePage, AthleteRow } from "@set-a-set/domain";
