@@ -43,7 +43,13 @@ function Field({ label, style, ...props }: FieldProps & { style: TextStyle }): R
 /** Grows with its text. */
 export function TextArea(props: FieldProps): ReactNode {
   return (
-    <Field multiline style={{ minHeight: 48, padding: 12, textAlignVertical: "top" }} {...props} />
+    <Field
+      multiline
+      // iOS scrolls a multiline field clear of the keyboard only if the field itself cannot scroll.
+      scrollEnabled={false}
+      style={{ minHeight: 48, padding: 12, textAlignVertical: "top" }}
+      {...props}
+    />
   );
 }
 
