@@ -67,6 +67,8 @@
       } catch {
         // With no readable preference, the system theme applies.
       }
+      // Saved fonts cost no bandwidth, and loading them now spares a second layout of all text.
+      if (navigator.serviceWorker?.controller) document.fonts.forEach((font) => font.load());
     </script>
   </head>
   <body>

@@ -2,12 +2,13 @@ import type { Resource } from "@set-a-set/api-client";
 import { CardsSkeleton } from "@set-a-set/ui";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, type ComponentType, type ReactNode } from "react";
+import { useDebouncedCallback } from "use-debounce";
 import { create } from "zustand";
 import { Deferred } from "@/components/deferred";
 import { ResourceView } from "@/components/resource-view";
 import type { GraphCardProps } from "./graph-card";
 
-const PRELOAD_POLL_INTERVAL_MS = 1000;
+const PRELOAD_DELAY_MS = 1000;
 const SKELETON = <CardsSkeleton heights={[400]} />;
 
 // `React.lazy` caches a rejected import permanently, so Retry could not load the chunk again.
@@ -44,14 +45,13 @@ export function LazyGraphCard(props: GraphCardProps): ReactNode {
 /** Loads the chunk once the first screen has its data, so that graphs also open offline. */
 export function GraphPreloader(): ReactNode {
   const queryClient = useQueryClient();
+  const schedulePreload = useDebouncedCallback(() => {
+    if (queryClient.isFetching() === 0) void loadGraphChunk();
+  }, PRELOAD_DELAY_MS);
   // `useIsFetching` renders for every query, and each render would restart a screen's transition.
   useEffect(() => {
-    const timer = setInterval(() => {
-      if (queryClient.isFetching() > 0) return;
-      clearInterval(timer);
-      void loadGraphChunk();
-    }, PRELOAD_POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [queryClient]);
+    schedulePreload();
+    return queryClient.getQueryCache().subscribe(schedulePreload);
+  }, [queryClient, schedulePreload]);
   return null;
 }

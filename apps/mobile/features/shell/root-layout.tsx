@@ -13,6 +13,7 @@ import { ScreenCrash } from "./crash-screen";
 import { GestureRoot } from "./gesture-root";
 import { registerServiceWorker } from "./register-service-worker";
 import { renderScreenLayout } from "./screen-layout";
+import { ScreenTransitionProvider } from "./screen-transition";
 
 function RootStack(): ReactNode {
   const { t } = useTranslation();
@@ -22,11 +23,13 @@ function RootStack(): ReactNode {
   }, []);
   return (
     <>
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={renderScreenLayout}
-        unstable_screenErrorBoundary={ScreenCrash}
-      />
+      <ScreenTransitionProvider>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={renderScreenLayout}
+          unstable_screenErrorBoundary={ScreenCrash}
+        />
+      </ScreenTransitionProvider>
       <GraphPreloader />
       <ToastHost label={t("status.notifications")} />
     </>

@@ -1,18 +1,12 @@
 import { SavedDataScope } from "@set-a-set/api-client";
-import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from "react";
-
-/** The router renders synchronously, so a screen would otherwise mount in the task of the tap. */
-function MountInTransition({ children }: { children: ReactNode }): ReactNode {
-  const [isMounted, setIsMounted] = useState(false);
-  useEffect(() => startTransition(() => setIsMounted(true)), []);
-  return isMounted && children;
-}
+import type { ReactElement } from "react";
+import { ScreenTransition } from "./screen-transition";
 
 /** Gives each screen its own scope, which feeds its offline banner and pull to refresh. */
 export function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
   return (
-    <MountInTransition>
+    <ScreenTransition>
       <SavedDataScope>{children}</SavedDataScope>
-    </MountInTransition>
+    </ScreenTransition>
   );
 }
