@@ -32,7 +32,7 @@ export function createLogger(level: LevelWithSilent, output?: DestinationStream)
 export function createBufferedOutput(): ReturnType<typeof destination> {
   return destination({
     sync: false,
-    minLength: 4096,
+    minLength: 12 * 1024,
     maxLength: 4 * 1024 * 1024,
     periodicFlush: 100,
   });

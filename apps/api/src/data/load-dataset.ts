@@ -12,12 +12,7 @@ import {
 } from "@set-a-set/domain";
 import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
-import {
-  encodeBody,
-  HIGH_COMPRESSION,
-  type EncodedBody,
-  type Encoding,
-} from "../http/encoded-body";
+import { encodeSharedBody, type EncodedBody, type Encoding } from "../http/encoded-body";
 import { createResponseCache } from "../http/response-cache";
 import { serializeJson } from "../http/send-json";
 import type { Dataset } from "./dataset";
@@ -91,9 +86,8 @@ function loadCompetitions(database: Database): Promise<Competition[]> {
 }
 
 function createDirectoryEncoder(payload: DirectoryPayload): Dataset["getDirectoryBody"] {
-  const json = serializeJson(payload);
   const bodies: Partial<Record<Encoding, Promise<EncodedBody>>> = {};
-  return (encoding) => (bodies[encoding] ??= encodeBody(json, encoding, HIGH_COMPRESSION));
+  return (encoding) => (bodies[encoding] ??= encodeSharedBody(serializeJson(payload), encoding));
 }
 
 /** Loads the current data version from one database snapshot. */

@@ -41,14 +41,14 @@ export async function listen(
   port: number,
   host?: string,
 ): Promise<HttpServer> {
-  const handleLimitedRequest = limitPipelining(handleRequest);
-  const server = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: IDLE_TIMEOUT_MS },
-    (request, response) => {
-      if (!server.listening) response.setHeader("connection", "close");
-      handleLimitedRequest(request, response);
-    },
-  );
+  const server = createServer({
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    keepAliveTimeout: IDLE_TIMEOUT_MS,
+  });
+  server.on("request", (_, response) => {
+    if (!server.listening) response.setHeader("connection", "close");
+  });
+  server.on("request", limitPipelining(handleRequest));
   server.maxConnections = MAX_CONNECTIONS;
   server.setTimeout(IDLE_TIMEOUT_MS);
   await once(server.listen(port, host), "listening");

@@ -19,12 +19,8 @@ export function sendEncodedJson<Body>(
   return sendBody(context, body) as JsonResponse<Body>;
 }
 
-export async function sendJson<Body>(
-  context: Context<ApiEnv>,
-  value: Body,
-): Promise<JsonResponse<Body>> {
-  const body = await encodeBody(serializeJson(value), negotiateEncoding(context));
-  return sendEncodedJson(context, body);
+export function sendJson<Body>(context: Context<ApiEnv>, value: Body): JsonResponse<Body> {
+  return sendEncodedJson(context, encodeBody(serializeJson(value), negotiateEncoding(context)));
 }
 
 /**
@@ -37,7 +33,7 @@ export function sendCachedContent<Body>(
 ): Promise<JsonResponse<Body>> {
   const encoding = negotiateEncoding(context);
   return context.get("store").readDataset(async (dataset) => {
-    const body = await encodeBody(await createContent(dataset), encoding);
+    const body = encodeBody(await createContent(dataset), encoding);
     dataset.responseCache.set(createCacheKey(context.req.url, encoding), body);
     return sendEncodedJson(context, body);
   });

@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import { join, relative, sep } from "node:path";
 import { getMimeType } from "hono/utils/mime";
-import { createBody, type EncodedBody, type Encoding } from "../http/encoded-body";
+import { createEncodedBody, type EncodedBody, type Encoding } from "../http/encoded-body";
 
 export interface WebFile {
   contentType: string;
@@ -24,9 +24,9 @@ const HASHED_FILE = /[.-][0-9a-f]{32}(@\d+x)?\.\w+$/;
 const INLINE_SCRIPT = /<script\b[^>]*>(.*?)<\/script>/gs;
 
 async function loadFile(path: string, allPaths: ReadonlySet<string>): Promise<WebFile> {
-  const identity = createBody(await readFile(path), "identity");
+  const identity = createEncodedBody(await readFile(path), "identity");
   const loadVariant = async (encoding: Encoding, variantPath: string): Promise<EncodedBody> =>
-    allPaths.has(variantPath) ? createBody(await readFile(variantPath), encoding) : identity;
+    allPaths.has(variantPath) ? createEncodedBody(await readFile(variantPath), encoding) : identity;
   return {
     contentType: getMimeType(path) ?? "application/octet-stream",
     cacheControl: HASHED_FILE.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
