@@ -27,11 +27,18 @@ export function OpponentList({ me, scrollView }: OpponentListProps): ReactNode {
   const lookups = useAthleteLookups(opponentIds);
   const { updateGroupSheet } = useRecordActions();
   const cards = useRef(new Map<string, View | null>());
+  // The cards render after the summary, so a press can precede the card that it scrolls to.
+  const pendingOpponentId = useRef<string>(null);
 
   function scrollToCard(opponentId: string): void {
     const card = cards.current.get(opponentId);
     Keyboard.dismiss();
+    pendingOpponentId.current = card ? null : opponentId;
     if (card) scrollView.current?.scrollToView(card);
+  }
+
+  function handleCardLayout(opponentId: string): void {
+    if (opponentId === pendingOpponentId.current) scrollToCard(opponentId);
   }
 
   function renderCard(lookup: AthleteLookup): ReactNode {
@@ -72,6 +79,7 @@ export function OpponentList({ me, scrollView }: OpponentListProps): ReactNode {
           <View
             key={lookup.id}
             collapsable={false}
+            onLayout={() => handleCardLayout(lookup.id)}
             ref={(card) => void cards.current.set(lookup.id, card)}
           >
             {renderCard(lookup)}
