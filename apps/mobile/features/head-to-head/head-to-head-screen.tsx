@@ -1,6 +1,4 @@
-import type { AthleteRow } from "@set-a-set/domain";
 import { YStack } from "@set-a-set/ui";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ResourceView } from "@/components/resource-view";
@@ -9,10 +7,10 @@ import { ScreenScroll } from "@/components/screen-scroll";
 import { AthleteLink } from "@/features/profile/athlete-link";
 import { useAthleteParams } from "@/features/profile/use-athlete-params";
 import { useAthleteProfile } from "@/features/profile/use-athlete-profile";
-import { AthletePicker } from "@/features/search/athlete-picker";
 import { ShareButton } from "@/features/share/share-button";
 import { getHeadToHeadHref } from "@/lib/routing/hrefs";
 import { Meetings } from "./meetings";
+import { OpponentPicker } from "./opponent-picker";
 import { PastOpponents } from "./past-opponents";
 
 export function HeadToHeadScreen(): ReactNode {
@@ -21,35 +19,6 @@ export function HeadToHeadScreen(): ReactNode {
   const opponentId = opponentParam === id ? undefined : opponentParam;
   const { history, athlete } = useAthleteProfile(id);
   const opponent = useAthleteProfile(opponentId).athlete;
-
-  function renderPicker(athleteId: string): ReactNode {
-    function handlePick(picked: AthleteRow): void {
-      // Back leads to the past opponents, however many opponents were tried after them.
-      if (opponentId) router.setParams({ opponent: picked.id });
-      else router.push(getHeadToHeadHref(athleteId, picked.id));
-    }
-
-    return (
-      <YStack gap="$3">
-        {athlete && !opponentId && <AthleteLink athlete={athlete} />}
-        <AthletePicker
-          label={t(opponentId ? "searchAnother" : "search")}
-          excludedIds={[athleteId]}
-          onPick={handlePick}
-        >
-          <YStack gap="$5">
-            {opponentId ? (
-              <Meetings key={opponentId} athleteId={athleteId} opponentId={opponentId} />
-            ) : (
-              <ResourceView resource={history}>
-                {(data) => <PastOpponents history={data} />}
-              </ResourceView>
-            )}
-          </YStack>
-        </AthletePicker>
-      </YStack>
-    );
-  }
 
   return (
     <Screen
@@ -66,7 +35,18 @@ export function HeadToHeadScreen(): ReactNode {
     >
       <ScreenScroll>
         {id && history.status !== "not-found" ? (
-          renderPicker(id)
+          <YStack gap="$3">
+            {athlete && !opponentId && <AthleteLink athlete={athlete} />}
+            <OpponentPicker athleteId={id} hasOpponent={opponentId !== undefined}>
+              {opponentId ? (
+                <Meetings key={opponentId} athleteId={id} opponentId={opponentId} />
+              ) : (
+                <ResourceView resource={history}>
+                  {(data) => <PastOpponents history={data} />}
+                </ResourceView>
+              )}
+            </OpponentPicker>
+          </YStack>
         ) : (
           <ResourceView resource={history}>{() => null}</ResourceView>
         )}
