@@ -1,6 +1,6 @@
 import { expect, jest, test } from "@jest/globals";
 import { configure, fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { Text } from "react-native";
+import { Platform, Text } from "react-native";
 import { CHAMPION, RUNNER_UP } from "./fake-api";
 import { renderApp } from "./render-app";
 
@@ -59,6 +59,15 @@ test("the star follows an athlete", async () => {
   await renderApp("/athletes/1");
   await pressElement("button", "Follow");
   expect(await screen.findByRole("button", { name: "Unfollow" })).toBeOnTheScreen();
+});
+
+const testOnAndroid = Platform.OS === "android" ? test : test.skip;
+
+testOnAndroid("an accessibility service presses a button without a touch", async () => {
+  await renderApp("/settings");
+  const option = await screen.findByRole("radio", { name: "Dark" });
+  fireEvent(option, "accessibilityAction", { nativeEvent: { actionName: "activate" } });
+  expect(await screen.findByRole("radio", { name: "Dark", checked: true })).toBeOnTheScreen();
 });
 
 test("Home leads with the athlete marked as me", async () => {

@@ -1,5 +1,6 @@
 import { isWeb, styled, View, type GetProps } from "@tamagui/core";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { MIN_TARGET_SIZE } from "../theme/config";
 
 const TouchableFrame = styled(View, {
@@ -10,10 +11,25 @@ const TouchableFrame = styled(View, {
   disabledStyle: { opacity: 0.45, cursor: "default" },
 });
 
-export type TouchableProps = GetProps<typeof TouchableFrame> & { href?: string };
+const ACTIVATE_ACTIONS = [{ name: "activate" }];
+
+export interface TouchableProps extends Omit<GetProps<typeof TouchableFrame>, "onPress"> {
+  href?: string;
+  onPress?: () => void;
+}
+
+function getPlatformProps({ href, disabled, onPress }: TouchableProps): TouchableProps {
+  if (isWeb) return { render: href ? "a" : "button" };
+  if (Platform.OS === "ios" || disabled) return { accessible: true };
+  // Tamagui handles only touches, and Android's Switch Access and Voice Access send none.
+  return {
+    accessible: true,
+    accessibilityActions: ACTIVATE_ACTIONS,
+    onAccessibilityAction: () => onPress?.(),
+  };
+}
 
 /** The base of everything that can be pressed. It is a link when a router passes it `href`. */
 export function Touchable(props: TouchableProps): ReactNode {
-  const platformProps = isWeb ? { render: props.href ? "a" : "button" } : { accessible: true };
-  return <TouchableFrame role="button" {...platformProps} {...props} />;
+  return <TouchableFrame role="button" {...getPlatformProps(props)} {...props} />;
 }
