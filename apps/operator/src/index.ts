@@ -1,13 +1,7 @@
-export type { CommandContext } from "./commands/command-context";
 export { runProgram } from "./commands/program";
-export { createProgressPrinter } from "./commands/progress-printer";
 export { exportCsv } from "./export/export-csv";
 export { hideAthlete, unhideAthlete } from "./hiding/hide-athlete";
-export type { Rejection } from "./import/records";
-export { runImport, type ImportOptions, type Reporter } from "./import/run-import";
-export type { ImportSource, Progress } from "./import/source";
+export { runImport, type ImportOptions } from "./import/run-import";
 export { getToday } from "./import/today";
-export { getStatus, type Status } from "./runs/status";
-export type { RunReport } from "./runs/sync-runs";
 export { createCsvSource } from "./sources/csv/csv-source";
 export { createFederationSource } from "./sources/federation/federation-source";

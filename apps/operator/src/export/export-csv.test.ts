@@ -26,7 +26,7 @@ async function exportFiles() {
   return { contents: Object.fromEntries(entries), importWeeksLater };
 }
 
-beforeEach(async () => {
+async function importSampleData() {
   await importFromSite([
     createAthlete(1, { clubLabel: 'GRÊMIO, "UNIÃO" - PA' }),
     createAthlete(2),
@@ -49,9 +49,10 @@ beforeEach(async () => {
       athleteB: { name: "Zé" },
     }),
   ]);
-});
+}
 
 test("text that a spreadsheet would run is escaped, and a negative number is not", async () => {
+  await importSampleData();
   const { contents } = await exportFiles();
   expect(contents["athletes.csv"]).toContain(
     `4,"'=Cmd|' /c calc'!A0",F,"'@CLUBE;=1+1 - SP - SP",SP`,
@@ -81,6 +82,7 @@ describe.each([
   ["hidden athletes", [CHILD.id, UNLISTED_CHILD.id]],
 ])("an export with %s", (_, hiddenIds) => {
   beforeEach(async () => {
+    await importSampleData();
     for (const id of hiddenIds) await hideAthlete(database, id);
   });
 
@@ -103,6 +105,7 @@ describe.each([
 
 describe("hidden athletes", () => {
   beforeEach(async () => {
+    await importSampleData();
     for (const { id } of [CHILD, UNLISTED_CHILD]) await hideAthlete(database, id);
   });
 

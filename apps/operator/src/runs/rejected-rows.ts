@@ -52,8 +52,7 @@ export function createRejectionFlusher(
     let rows: RejectedRow[];
     do {
       rows = await listRejectedRows(database, runId, { afterId, limit });
-      // A concurrent call may have reported part of the page.
-      for (const { id, location, cause } of rows.filter((row) => row.id > afterId)) {
+      for (const { id, location, cause } of rows) {
         report({ location, cause });
         afterId = id;
       }

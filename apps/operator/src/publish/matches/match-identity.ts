@@ -4,7 +4,7 @@ import { foldWords } from "../names";
 import { executeStatement, hasRows, type PublishContext, type Sql } from "../publish-context";
 import { deriveCompetitionId } from "./competitions";
 import { CARD_SET_COUNT, SIDES } from "./side-columns";
-import { WITHDRAWN_MATCHES } from "./withdrawn-matches";
+import { WITHDRAWN_MATCH_IDS } from "./withdrawn-matches";
 
 const DERIVED_ID_PREFIX = sql.lit("csv-");
 
@@ -25,8 +25,6 @@ function describeMatch(alias: string): Sql {
   return sql`concat_ws('|', ${date}, ${phase}, least(${sides}), greatest(${sides}))`;
 }
 
-const HAS_SAME_CONTENT = sql`${describeMatch("stored")} = ${describeMatch("staged")}`;
-
 const ANONYMIZED_COMPETITIONS = sql`
   select competition_id from staged_matches where starts_with(id, ${ANONYMOUS_ID_PREFIX})
 `;
@@ -39,23 +37,36 @@ const RESTORE_ANONYMIZED_IDS = sql`
     and stored.competition_id in (${ANONYMIZED_COMPETITIONS})
 `;
 
-/** A match that was imported without an id, or under an earlier key, takes the id that it has now. */
-const REPLACE_OUTDATED_IDS = sql`
-  with unidentified as materialized (
-    select * from matches as stored
+/** The stored matches that may now arrive under another id: derived ids and withdrawn keys. */
+const OUTDATED_IDS = sql`
+  (
+    select id from matches
     where id like ${DERIVED_ID_PREFIX} || '%'
       and date in (select date from staged_matches where id is not null)
-      and not exists (select from staged_matches where id = stored.id)
-    union all ${WITHDRAWN_MATCHES}
-  ), arriving as materialized (
-    select * from staged_matches as staged
-    where id is not null and date in (select date from unidentified)
-      and not exists (select from matches where id = staged.id)
-  )
+    except select id from staged_matches
+  ) union all (${WITHDRAWN_MATCH_IDS})
+`;
+
+/** Analyzed tables, because the planner would underestimate subqueries and join them row by row. */
+const CREATE_REPLACEMENT_TABLES = sql`
+  create temporary table outdated_matches on commit drop as
+  select id, competition_id, date, ${describeMatch("stored")} as content
+  from matches as stored where id in (${OUTDATED_IDS});
+  analyze outdated_matches;
+
+  create temporary table new_matches on commit drop as
+  select id, competition_id, competition_name, date, ${describeMatch("staged")} as content
+  from staged_matches as staged
+  where id is not null and date in (select date from outdated_matches)
+    and not exists (select from matches where id = staged.id);
+  analyze new_matches;
+`;
+
+const REPLACE_OUTDATED_IDS = sql`
   update matches set id = replacement.new_id
   from (
     select distinct on (staged.id) staged.id as new_id, stored.id as old_id
-    from arriving as staged join unidentified as stored on ${HAS_SAME_CONTENT}
+    from new_matches as staged join outdated_matches as stored using (content)
     where stored.competition_id in (
       staged.competition_id, ${deriveCompetitionId(sql`staged.competition_name`, sql`staged.date`)}
     )
@@ -98,7 +109,9 @@ const FILL_MISSING_IDS = sql`
 `;
 
 /** Returns the number of stored matches that took the id of a staged one. */
-export function replaceOutdatedIds(context: PublishContext): Promise<number> {
+export async function replaceOutdatedIds(context: PublishContext): Promise<number> {
+  if (!(await hasRows(context, OUTDATED_IDS))) return 0;
+  await executeStatement(context, CREATE_REPLACEMENT_TABLES);
   return executeStatement(context, REPLACE_OUTDATED_IDS);
 }
 

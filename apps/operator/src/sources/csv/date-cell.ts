@@ -23,7 +23,7 @@ export class DateCellType implements CellType<CalendarDay> {
   }
 
   parse(cell: string): CalendarDay | undefined {
-    const text = cell.replace(TIME_OF_DAY, "");
+    const text = cell.includes(":") ? cell.replace(TIME_OF_DAY, "") : cell;
     const cachedDay = this.#daysByText.get(text);
     if (cachedDay) return cachedDay;
     const day = this.#parseNumericDate(text) ?? this.#parseWithFormats(text, UNAMBIGUOUS_FORMATS);

@@ -8,7 +8,7 @@ export interface ScoreCell {
   setCounts?: SetCounts;
 }
 
-const OUTCOME_MARK = /(w[./x ]{0,3}o|walk[- ]?over)\.?|(?:desist|aband|ret)[a-zê]*\.?/i;
+const OUTCOME_MARK = /(?<walkover>w[./x ]{0,3}o|walk[- ]?over)\.?|(?:desist|aband|ret)[a-zê]*\.?/i;
 const PAIR = /[\s,;/|()e]*(\d{1,3})\s*[-‐–—−x×:/a]\s*(\d{1,3})(?!\d)/iy;
 const SEPARATORS = /^[\s,;/|()-]*$/;
 const COUNT_THEN_SETS = /^\d ?\D ?\d ?\([^()]+\)$/;
@@ -35,23 +35,26 @@ function removeCountPair(text: string, pairs: SetPoints[]): SetPoints | undefine
   return countsOtherPairs || COUNT_THEN_SETS.test(text) ? pairs.shift() : undefined;
 }
 
-function parseOutcome(cell: string, sets: readonly SetPoints[]): ScoreCell["outcome"] {
-  const [mark, walkoverMark] = OUTCOME_MARK.exec(cell) ?? [];
+function getOutcome(
+  mark: RegExpExecArray | null,
+  sets: readonly SetPoints[],
+): ScoreCell["outcome"] {
   if (!mark) return "completed";
   // People also write "W.O." after the sets of a match that was abandoned.
   const hasContestedSet = sets.some((set) => set.pointsA > 0 && set.pointsB > 0);
-  return walkoverMark && !hasContestedSet ? "walkover" : "retirement";
+  return mark.groups?.walkover && !hasContestedSet ? "walkover" : "retirement";
 }
 
 function parseScore(cell: string): ScoreCell | undefined {
-  const text = cell.replace(OUTCOME_MARK, " ");
+  const mark = OUTCOME_MARK.exec(cell);
+  const text = mark ? cell.replace(mark[0], " ").trim() : cell;
   const pairs = parsePairs(text);
   if (!pairs) return undefined;
   const countPair = removeCountPair(text, pairs);
   // Score sheets pad the sets that were not played with zeros.
   const sets = pairs.slice(0, pairs.findLastIndex((set) => set.pointsA + set.pointsB > 0) + 1);
   return {
-    outcome: parseOutcome(cell, sets),
+    outcome: getOutcome(mark, sets),
     sets,
     setCounts: countPair && { setsA: countPair.pointsA, setsB: countPair.pointsB },
   };

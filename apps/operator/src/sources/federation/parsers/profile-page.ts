@@ -1,39 +1,22 @@
-import {
-  isStateCode,
-  type CalendarDay,
-  type SetCounts,
-  type SetPoints,
-  type StateCode,
-} from "@set-a-set/domain";
+import { isStateCode, type StateCode } from "@set-a-set/domain";
 import { load, type CheerioAPI } from "cheerio/slim";
+import type { ProfileEvent, ProfileMatch } from "../../../import/records";
 import { UnexpectedReplyError } from "../site-error";
 import { findTexts, getGridRows, requireText } from "./markup";
 import { parseInteger, parseSiteDate } from "./values";
 
-export interface ProfileEventRow {
-  date: CalendarDay;
-  eventName: string;
-  ratingBefore: number;
-  ratingChange: number;
-  ratingAfter: number;
-}
+/** The cells that both tables start with. */
+type RatingCells = ProfileEvent & Pick<ProfileMatch, "ratingChange">;
 
-/** Side A is the left one, which is not always the profile's athlete. */
-export interface ProfileScore extends SetCounts {
-  sets: SetPoints[];
-}
-
-export interface ProfileMatchRow extends ProfileEventRow, ProfileScore {
-  opponentName: string;
-}
+type ProfileScore = Pick<ProfileMatch, "sets" | "setsA" | "setsB">;
 
 /** The page also shows an age, which is deliberately never read. */
 export interface ProfilePage {
   name: string;
   state: StateCode | null;
   /** Newest first. */
-  events: ProfileEventRow[];
-  matches: ProfileMatchRow[];
+  events: ProfileEvent[];
+  matches: ProfileMatch[];
   /** Locations of the rows that were left out, such as "match row 3". */
   unreadableRows: string[];
 }
@@ -45,7 +28,7 @@ function parseLabelledInteger(text: string | undefined, label: string): number |
   return parseInteger(text?.toLowerCase().split(label)[1]?.trim() ?? "");
 }
 
-function parseEventRow(cells: string[]): ProfileEventRow | null {
+function parseEventRow(cells: string[]): RatingCells | null {
   const date = parseSiteDate(cells[0] ?? "");
   const ratingBefore = parseLabelledInteger(cells[2], "inicial:");
   const ratingChange = parseLabelledInteger(cells[3], "pts::");
@@ -66,7 +49,7 @@ function parseScore(text: string): ProfileScore | null {
   return { sets, setsA: Number(leftSets), setsB: Number(rightSets) };
 }
 
-function parseMatchRow(cells: string[]): ProfileMatchRow | null {
+function parseMatchRow(cells: string[]): ProfileMatch | null {
   const row = parseEventRow(cells);
   const score = parseScore(cells[5] ?? "");
   const opponentName = cells[6];
