@@ -81,9 +81,9 @@ test.each([
   "a %s while the lists are being read is published whole",
   async (_, oldCategory, newCategory) => {
     const fixture = await createFederationFixture();
-    await fixture.importFederation();
+    await fixture.importPlayedEvents();
     const athlete = fixture.site.world.athletes.find(({ category }) => category === oldCategory)!;
-    const report = await fixture.importFederation({
+    const report = await fixture.importPlayedEvents({
       rewriteBody: (body, { listCode }) => {
         if (listCode === MEN_N_CODE) athlete.category = newCategory;
         return body;
@@ -106,8 +106,8 @@ test("over 5 % of the athletes vanish only if the operator accepts it", async ()
 
 test("a faulty ranking list is reported and keeps its stored entries", async () => {
   const fixture = await createFederationFixture();
-  await fixture.importFederation();
+  await fixture.importPlayedEvents();
   fixture.site.addFault({ kind: "changed-markup", when: ({ kind }) => kind === "ranking-list" });
-  expect(await fixture.importFederation()).toMatchObject({ status: "ok", rejectedCount: 12 });
+  expect(await fixture.importPlayedEvents()).toMatchObject({ status: "ok", rejectedCount: 12 });
   await expectDatabaseToEqualWorld(fixture);
 });

@@ -9,7 +9,7 @@ test("a transient fault is retried and leaves no trace", async () => {
     times: 1,
     when: ({ kind }) => kind === "event-results",
   });
-  expect(await fixture.importFederation()).toMatchObject({ status: "ok", rejections: [] });
+  expect(await fixture.importPlayedEvents()).toMatchObject({ status: "ok", rejections: [] });
   await expectDatabaseToEqualWorld(fixture);
 });
 
@@ -20,14 +20,14 @@ test("an event that answers for the wrong category is skipped, reported and read
     kind: "wrong-category",
     when: ({ kind, eventId }) => kind === "event-results" && eventId === faultyId,
   });
-  expect(await fixture.importFederation()).toMatchObject({
+  expect(await fixture.importPlayedEvents()).toMatchObject({
     status: "ok",
     rejections: [
       { location: `Event ${faultyId}`, cause: expect.stringContaining("reply is for category") },
     ],
   });
   fixture.site.clearFaults();
-  await fixture.importFederation();
+  await fixture.importFederation({ eventIds: [] });
   await expectDatabaseToEqualWorld(fixture);
 });
 
@@ -38,12 +38,12 @@ test("a faulty profile is skipped, reported and read next time", async () => {
     kind: "changed-markup",
     when: ({ athleteId }) => athleteId === faultyId,
   });
-  expect(await fixture.importFederation()).toMatchObject({
+  expect(await fixture.importPlayedEvents()).toMatchObject({
     status: "ok",
     rejections: [{ location: `Profile ${faultyId}` }],
   });
   fixture.site.clearFaults();
-  await fixture.importFederation();
+  await fixture.importPlayedEvents();
   expect(fixture.getRequestedIds("profile")).toEqual(new Set([faultyId]));
   await expectDatabaseToEqualWorld(fixture);
 });

@@ -45,10 +45,10 @@ test("the report counts the requests by kind", async () => {
 
 test("a profile is read only for a new athlete or a changed rating", async () => {
   const { site, importFederation, advanceDays, getRequestedIds } = await createFederationFixture();
-  await importFederation();
+  await importFederation({ eventIds: [] });
   const previousRatings = new Map(site.world.athletes.map(({ id, rating }) => [id, rating]));
   advanceDays(7);
-  await importFederation();
+  await importFederation({ eventIds: [] });
   const changed = site.world.athletes.filter(
     ({ id, rating, listed }) => listed && rating !== previousRatings.get(id),
   );
@@ -94,15 +94,15 @@ test("matches are linked to an athlete who reaches the lists after playing them"
   const { athleteId } = listPlayedMatches(fixture.site.world)[0]!.a;
   const athlete = fixture.site.world.athletes.find(({ id }) => id === athleteId)!;
   athlete.listed = false;
-  await fixture.importFederation();
+  await fixture.importPlayedEvents();
   athlete.listed = true;
   fixture.site.addFault({ kind: "server-error", when: ({ kind }) => kind === "event-results" });
-  expect(await fixture.importFederation()).toMatchObject({ status: "ok" });
+  expect(await fixture.importPlayedEvents()).toMatchObject({ status: "ok" });
   await expectDatabaseToEqualWorld(fixture);
 });
 
 test("a hidden athlete stays hidden when their event is read again", async () => {
-  const { site, database, pool, importFederation } = await createFederationFixture();
+  const { site, database, pool, importPlayedEvents } = await createFederationFixture();
   const { id, name } = findLinkedAthlete(site.world, listPlayedMatches(site.world)[0]!.a)!;
   const directory = await createTemporaryDirectory();
   const exportText = async () => {
@@ -112,9 +112,9 @@ test("a hidden athlete stays hidden when their event is read again", async () =>
     );
     return (await Promise.all(files)).join("");
   };
-  await importFederation();
+  await importPlayedEvents();
   expect(await exportText()).toContain(formatPersonName(name));
   await hideAthlete(database, id);
-  await importFederation();
+  await importPlayedEvents();
   expect(await exportText()).not.toContain(formatPersonName(name));
 });

@@ -7,6 +7,7 @@ import { setUpImportHarness } from "../../../apps/operator/src/test/import-harne
 import type { SiteRequest, SiteRequestKind } from "../../../dev/federation/site/request";
 import { startFederationSite } from "../../../dev/federation/site/server";
 import type { WorldOptions } from "../../../dev/federation/world/create-world";
+import { listPlayedEventIds } from "./world-truth";
 
 export type FederationFixture = Awaited<ReturnType<typeof createFederationFixture>>;
 
@@ -61,6 +62,9 @@ export async function createFederationFixture(worldOptions: Partial<WorldOptions
     selectRows,
     selectValues,
     importFederation,
+    /** Skips the search, which is two thirds of a first run's requests. */
+    importPlayedEvents: (options?: RunOptions) =>
+      importFederation({ ...options, eventIds: listPlayedEventIds(site.world) }),
     advanceDays: (dayCount: number) => site.setDate(addCalendarDays(site.world.date, dayCount)),
     /** Returns the distinct athlete, event or list numbers that the last run requested. */
     getRequestedIds: (kind: SiteRequestKind) => {
