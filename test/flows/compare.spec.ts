@@ -112,7 +112,7 @@ test("a follow is added to an open comparison", async ({ page }) => {
     follows: [follow],
   });
   await page.getByRole("link", { name: "Change athletes" }).tap();
-  await page.getByRole("checkbox", { name: follow.name }).check();
+  await page.getByRole("checkbox", { name: follow.name }).tap();
 
   await page.getByRole("button", { name: "Compare 3 athletes" }).tap();
   await expect(getFigureCells(page, "Rating")).toHaveText(["1497", "1367", "250"]);

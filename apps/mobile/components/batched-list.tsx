@@ -4,41 +4,49 @@ import { useEffect, useState, type ReactNode, type Ref } from "react";
 const BATCH_SIZE = 3;
 /** This many rows fill a screen, so FlashList does not render the ones after them. */
 const MAX_BATCHED_COUNT = 24;
-const NO_ITEMS: readonly never[] = [];
 
-function getNextItems<Item>(items: readonly Item[], count: number): readonly Item[] {
-  return count < Math.min(items.length, MAX_BATCHED_COUNT) ? items.slice(0, count) : items;
-}
+type RowProps<Item> = Pick<
+  FlashListProps<Item>,
+  "data" | "renderItem" | "keyExtractor" | "getItemType"
+>;
 
 /**
  * A FlashList that gets its first rows a batch per task; by itself it renders a whole screen of
- * them in one. `data` reaches it through state, and so never in a render that React may discard:
+ * them in one. The rows reach it through state, and so never in a render that React may discard:
  * FlashList changes its layout while rendering, and would be left with stale indexes.
  */
 export function BatchedList<Item>({
   data,
+  renderItem,
+  keyExtractor,
+  getItemType,
   onEndReached,
   ListFooterComponent,
   ...props
 }: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
-  const items = data ?? NO_ITEMS;
-  const [listedItems, setListedItems] = useState<readonly Item[]>(NO_ITEMS);
-  const batchSize = props.initialScrollIndex ? Infinity : BATCH_SIZE;
+  const [rowProps, setRowProps] = useState<RowProps<Item>>({ data: undefined, renderItem });
+  const listedCount = rowProps.data?.length ?? 0;
+  const batchedCount = Math.min(data?.length ?? 0, MAX_BATCHED_COUNT);
+  const isEmpty = listedCount === 0 && batchedCount === 0;
+  // `initialScrollIndex` applies only to the first layout, which therefore needs every row.
+  const isLastBatch = Boolean(props.initialScrollIndex) || listedCount + BATCH_SIZE >= batchedCount;
+  const rowLimit = isLastBatch ? undefined : listedCount + BATCH_SIZE;
 
   useEffect(() => {
-    if (listedItems === items) return undefined;
-    const nextItems = getNextItems(items, listedItems.length + batchSize);
-    const timer = setTimeout(() => setListedItems(nextItems));
+    if (isEmpty) return undefined;
+    const items = rowLimit === undefined ? data : data?.slice(0, rowLimit);
+    const timer = setTimeout(() =>
+      setRowProps({ data: items, renderItem, keyExtractor, getItemType }),
+    );
     return () => clearTimeout(timer);
-  }, [items, listedItems, batchSize]);
+  }, [data, renderItem, keyExtractor, getItemType, isEmpty, rowLimit]);
 
-  const isFilling = listedItems.length < Math.min(items.length, MAX_BATCHED_COUNT);
   return (
     <FlashList
-      data={listedItems}
-      onEndReached={listedItems === items ? onEndReached : undefined}
-      ListFooterComponent={isFilling ? null : ListFooterComponent}
       {...props}
+      {...rowProps}
+      onEndReached={rowProps.data === data ? onEndReached : undefined}
+      ListFooterComponent={listedCount < batchedCount ? null : ListFooterComponent}
     />
   );
 }
