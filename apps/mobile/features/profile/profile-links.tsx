@@ -23,7 +23,7 @@ export function ProfileLinks({ athleteId }: { athleteId: string }): ReactNode {
             flexGrow={1}
             alignItems="center"
             gap="$1"
-            paddingHorizontal="$2"
+            paddingHorizontal="$0.5"
             paddingVertical="$3"
             borderRadius="$3"
             backgroundColor="$accentSoft"
