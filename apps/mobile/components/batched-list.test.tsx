@@ -14,9 +14,9 @@ const numberList = (
   />
 );
 
-test("the first task renders only one batch of rows", async () => {
+test("the first task renders only one batch of rows", () => {
   render(numberList);
-  await act(() => jest.runOnlyPendingTimers());
+  act(() => jest.runOnlyPendingTimers());
   expect(screen.getAllByText(/Row/)).toHaveLength(3);
 });
 
