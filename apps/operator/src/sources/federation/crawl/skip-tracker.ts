@@ -89,7 +89,9 @@ export class SkipTracker {
   private async assertSiteHealthy(): Promise<void> {
     const { client } = this.context;
     await withErrorLocation(`The site went down while ${this.unitLabel} were being read`, () =>
-      client.retryInNewSession(async () => parseListForm(await client.fetchText(RATING_ENDPOINT))),
+      client.retryUnexpectedReply(async () =>
+        parseListForm(await client.fetchText(RATING_ENDPOINT)),
+      ),
     );
   }
 }

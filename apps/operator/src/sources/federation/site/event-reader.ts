@@ -43,7 +43,7 @@ export class EventReader {
 
   async readDraw(category: EventCategory): Promise<Draw> {
     const results = await withErrorLocation(`category ${category.code}`, () =>
-      this.client.retryInNewSession(async (isNewSession) => {
+      this.client.retryUnexpectedReply(async (isNewSession) => {
         if (isNewSession) await this.reloadPage();
         return this.fetchResults(category.code);
       }),
@@ -105,6 +105,6 @@ export class EventReader {
 
 /** Returns null when no event has the number `eventId`. */
 export async function openEvent(client: SiteClient, eventId: number): Promise<EventReader | null> {
-  const page = await client.retryInNewSession(() => fetchEventPage(client, eventId));
+  const page = await client.retryUnexpectedReply(() => fetchEventPage(client, eventId));
   return page && new EventReader(client, eventId, page);
 }

@@ -65,12 +65,20 @@ test("computes the length prefixes of a pager command", () => {
   expect(formatGridCommand("PAGERONCLICK", "PN100")).toBe("KV|2;[];GB|22;12|PAGERONCLICK5|PN100;");
 });
 
-test("continues at the same page after the session expires", async () => {
+test("repeats only the failed request after a transient error", async () => {
   const { readIds, pageIndexes } = createReader((pageIndex, postIndex) =>
-    postIndex === 2 ? "Invalid viewstate" : slicePage(IDS, pageIndex),
+    postIndex === 2 ? "Object reference not set" : slicePage(IDS, pageIndex),
   );
   expect(await readIds()).toEqual(IDS);
-  expect(pageIndexes).toEqual([0, 1, 2, 0, 2]);
+  expect(pageIndexes).toEqual([0, 1, 2, 2]);
+});
+
+test("continues at the same page after the session expires", async () => {
+  const { readIds, pageIndexes } = createReader((pageIndex, postIndex) =>
+    [2, 3].includes(postIndex) ? "Invalid viewstate" : slicePage(IDS, pageIndex),
+  );
+  expect(await readIds()).toEqual(IDS);
+  expect(pageIndexes).toEqual([0, 1, 2, 2, 0, 2]);
 });
 
 test.each([

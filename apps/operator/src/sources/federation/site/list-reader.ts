@@ -105,7 +105,7 @@ export class ListReader {
     readPage: () => Promise<Page>,
   ): Promise<Page> {
     return withErrorLocation(formatPageLocation(list, pageIndex), () =>
-      this.client.retryInNewSession((isNewSession) => {
+      this.client.retryUnexpectedReply((isNewSession) => {
         if (isNewSession) {
           this.initialForm = null;
           this.selection = null;

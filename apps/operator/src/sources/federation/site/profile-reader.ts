@@ -18,7 +18,7 @@ function isShortFormOf(shortName: string, fullName: string): boolean {
 
 export function readProfile(client: SiteClient, athlete: ListedAthlete): Promise<ProfilePage> {
   const path = `/iUI/Site/RatingResultadoDetalhe?Associado=${athlete.id}&Rating=-&Colocacao=-&Pontos=-`;
-  return client.retryInNewSession(async () => {
+  return client.retryUnexpectedReply(async () => {
     const profile = parseProfilePage(await client.fetchText({ kind: "profile", path }));
     // A profile shows no number, so the name is the only evidence of whose it is.
     if (!isShortFormOf(athlete.name, profile.name) && !isShortFormOf(profile.name, athlete.name)) {

@@ -151,12 +151,12 @@ describe("cookies", () => {
     expect(requests[1]?.headers.get("cookie")).toBe("ASP.NET_SessionId=one");
   });
 
-  test("are dropped after a reply that a stale session can cause", async () => {
+  test("are dropped after two replies that a stale session can cause", async () => {
     const { client, requests } = createTestClient(
-      (_, index) => new Response(index === 0 ? "Invalid viewstate" : "ok", { headers }),
+      (_, index) => new Response(index < 2 ? "Invalid viewstate" : "ok", { headers }),
     );
-    expect(await client.retryInNewSession(() => client.fetchText(PAGE))).toBe("ok");
-    expect(requests[1]?.headers.has("cookie")).toBe(false);
+    expect(await client.retryUnexpectedReply(() => client.fetchText(PAGE))).toBe("ok");
+    expect(requests.map((request) => request.headers.has("cookie"))).toEqual([false, true, false]);
   });
 });
 

@@ -38,6 +38,7 @@ export interface SiteRequest {
 type RobotsRules = ReturnType<typeof parseRobots>;
 
 const MAX_REDIRECT_COUNT = 5;
+const SAME_SESSION_ATTEMPT_COUNT = 2;
 const MIN_BACKOFF_BASE_MS = 50;
 const ROBOTS_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 const SERVER_ERROR_TEXT = /Invalid viewstate|Object reference not set/;
@@ -66,24 +67,26 @@ export class SiteClient {
   }
 
   /**
-   * Repeats `operation` without cookies after an unexpected reply, because an expired session has
-   * no known signature. When `isNewSession` is true, it must GET its page again before any POST.
+   * Repeats `operation` after an unexpected reply: once as it is, for a transient fault, and then
+   * without cookies, because an expired session has no known signature. When `isNewSession` is
+   * true, it must GET its page again before any POST.
    */
-  retryInNewSession<T>(operation: (isNewSession: boolean) => Promise<T>): Promise<T> {
-    return this.retryOnError(UnexpectedReplyError, (isRetry) => {
-      if (isRetry) this.transport.clearCookies();
-      return operation(isRetry);
+  retryUnexpectedReply<T>(operation: (isNewSession: boolean) => Promise<T>): Promise<T> {
+    return this.retryOnError(UnexpectedReplyError, (attempt) => {
+      const isNewSession = attempt > SAME_SESSION_ATTEMPT_COUNT;
+      if (isNewSession) this.transport.clearCookies();
+      return operation(isNewSession);
     });
   }
 
   async retryOnError<T>(
     errorClass: typeof SiteError,
-    operation: (isRetry: boolean) => Promise<T>,
+    operation: (attempt: number) => Promise<T>,
   ): Promise<T> {
     const { maxAttemptCount, paceMs, sleep, signal } = this.options;
     for (let attempt = 1; ; attempt++) {
       try {
-        return await operation(attempt > 1);
+        return await operation(attempt);
       } catch (error) {
         if (!(error instanceof errorClass) || attempt === maxAttemptCount) throw error;
         await sleep(Math.max(paceMs, MIN_BACKOFF_BASE_MS) * 2 ** attempt, signal);
