@@ -28,7 +28,7 @@ export const LIST_BOXES = { "rating-list": "cmbRating", "ranking-list": "cmbRANK
 export type ListKind = keyof typeof LIST_BOXES;
 
 export const EVENT_ID_PREFIX = "MainContent_MainContent_";
-export const EVENT_NAME_PREFIX = "ctl00$ctl00$MainContent$MainContent$";
+const EVENT_NAME_PREFIX = "ctl00$ctl00$MainContent$MainContent$";
 
 const EVENT_CALLBACK_KINDS: Partial<Record<string, SiteRequestKind>> = {
   [`${EVENT_NAME_PREFIX}cbInfo`]: "event-info",

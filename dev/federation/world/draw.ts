@@ -1,10 +1,10 @@
 /** Plays one match and returns its winner, or null when the match is cancelled. */
 export type PlayMatch<Entrant> = (a: Entrant, b: Entrant, phase: string) => Entrant | null;
 
-export const SINGLE_GROUP_PHASE = "Única 01";
+const SINGLE_GROUP_PHASE = "Única 01";
 
 /** By the number of entrants left. */
-export const KNOCKOUT_PHASES = new Map([
+const KNOCKOUT_PHASES = new Map([
   [16, "Oitavas de Final"],
   [8, "Quartas de Final"],
   [4, "Semi Final"],

@@ -26,7 +26,7 @@ export async function advanceTime(durationMs: number) {
 }
 
 /** Long enough to restore or fetch a screen's data, and too short for background downloads. */
-export const waitForScreen = () => advanceTime(100);
+const waitForScreen = () => advanceTime(100);
 export const waitForDownloads = () => advanceTime(2000);
 export const waitForTimeout = () => advanceTime(10_000);
 

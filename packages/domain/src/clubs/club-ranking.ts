@@ -6,7 +6,7 @@ import { createRankCounter } from "../directory/rank-counter";
 import { compareText } from "../text/fold";
 import type { ClubRoster } from "./club-index";
 
-export const CLUB_TEAM_SIZE = 5;
+const CLUB_TEAM_SIZE = 5;
 
 export interface ClubRankingQuery {
   gender: Gender;

@@ -1,7 +1,7 @@
 import { subMonths } from "date-fns/subMonths";
 import { toCalendarDay, toLocalDate, type CalendarDay } from "../calendar/calendar-day";
 
-export const RECENT_PLAY_MONTHS = 12;
+const RECENT_PLAY_MONTHS = 12;
 
 /** Returns the `playedSince` filter that keeps the athletes who played in the last 12 months. */
 export function getRecentPlayStart(today: CalendarDay): CalendarDay {

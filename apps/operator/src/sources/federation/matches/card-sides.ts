@@ -8,7 +8,7 @@ const UNDECIDED_SIDE = /^(?:\d+ ?- ?\d+|[VP] ?\d+)$/i;
 const TEAM_SEPARATOR = /[#/]| - /;
 
 /** A doubles pair counts as a team. */
-export function getSideKind(name: string): SideKind {
+function getSideKind(name: string): SideKind {
   if (UNDECIDED_SIDE.test(name)) return "undecided";
   if (splitWords(name).every((word) => word === "bye")) return "bye";
   return TEAM_SEPARATOR.test(name) ? "team" : "athlete";
