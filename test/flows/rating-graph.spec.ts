@@ -137,10 +137,16 @@ test.describe("without a service worker", () => {
   });
 
   test("Retry loads a graph whose download failed", async ({ page }) => {
-    await page.route(/graph-card/, (route) => route.abort());
+    // The download fails until the tap, because the app also retries it by itself.
+    await page.addInitScript(() =>
+      addEventListener("click", () => sessionStorage.setItem("wasTapped", "true"), true),
+    );
+    await page.route(/graph-card/, async (route) => {
+      const wasTapped = await page.evaluate(() => sessionStorage.getItem("wasTapped"));
+      await (wasTapped ? route.continue() : route.abort());
+    });
     await page.goto(`/athletes/${threeSeasons.id}`);
     await expect(page.getByText("Couldn't load data")).toBeVisible();
-    await page.unrouteAll();
 
     await page.getByRole("button", { name: "Retry" }).tap();
 
