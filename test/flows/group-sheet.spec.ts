@@ -22,6 +22,8 @@ const getCard = (page: Page, name: string) => page.getByRole("region", { name })
 /** Types into the field that already has focus, so that a pick costs exactly one tap. */
 async function pickAthlete(page: Page, fieldName: string, text: string, name: string) {
   await expect(page.getByRole("textbox", { name: fieldName })).toBeFocused();
+  // react-native-web resets the caret in a mount effect, which runs just after the field's first frame.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   await page.keyboard.type(text);
   await page.getByRole("button", { name }).tap();
 }

@@ -17,7 +17,7 @@ const numberList = (
 test("the first task renders only one batch of rows", () => {
   render(numberList);
   act(() => jest.runOnlyPendingTimers());
-  expect(screen.getAllByText(/Row/)).toHaveLength(3);
+  expect(screen.getAllByText(/Row/)).toHaveLength(2);
 });
 
 test("the footer appears only after the last row", async () => {

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useState, type ReactNode, type Ref } from "react";
 
-const BATCH_SIZE = 3;
+const BATCH_SIZE = 2;
 /** This many rows fill a screen, so FlashList does not render the ones after them. */
 const MAX_BATCHED_COUNT = 24;
 
