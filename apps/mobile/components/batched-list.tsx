@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode, type Ref } from "react";
 
 const BATCH_SIZE = 2;
 /** This many rows fill a screen, so FlashList does not render the ones after them. */
-const MAX_BATCHED_COUNT = 24;
+const MAX_BATCHED_COUNT = 30;
 
 type RowProps<Item> = Pick<
   FlashListProps<Item>,

@@ -30,7 +30,6 @@ export function ScreenList<Item>({
         {...useScreenScrollProps()}
         // Rows are replaced when a filter changes, so there is no row to keep in view.
         maintainVisibleContentPosition={{ disabled: true }}
-        drawDistance={250}
         onEndReachedThreshold={1.5}
         renderItem={({ item }) => <Column>{renderItem(item)}</Column>}
         ListHeaderComponent={
