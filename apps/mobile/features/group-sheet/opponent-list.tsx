@@ -1,8 +1,8 @@
 import type { AthleteRow } from "@set-a-set/domain";
 import { CardsSkeleton, RowsCard, Text, XStack, YStack } from "@set-a-set/ui";
-import { useRef, type ReactNode, type RefObject } from "react";
+import type { ReactNode, RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { Deferred } from "@/components/deferred";
 import { MissingAthleteRow } from "@/components/missing-athlete-row";
 import { RemoveAthleteButton } from "@/components/remove-athlete-button";
@@ -12,6 +12,7 @@ import { useAthleteLookups, type AthleteLookup } from "@/lib/athletes/use-athlet
 import { MAX_GROUP_OPPONENT_COUNT, useRecordActions } from "@/lib/records";
 import { GroupSummary } from "./group-summary";
 import { OpponentCard } from "./opponent-card";
+import { useCardScroll } from "./use-card-scroll";
 import { useOpponentIds } from "./use-opponent-ids";
 
 const CARD_HEIGHT = 480;
@@ -26,20 +27,7 @@ export function OpponentList({ me, scrollView }: OpponentListProps): ReactNode {
   const opponentIds = useOpponentIds();
   const lookups = useAthleteLookups(opponentIds);
   const { updateGroupSheet } = useRecordActions();
-  const cards = useRef(new Map<string, View | null>());
-  // The cards render after the summary, so a press can precede the card that it scrolls to.
-  const pendingOpponentId = useRef<string>(null);
-
-  function scrollToCard(opponentId: string): void {
-    const card = cards.current.get(opponentId);
-    Keyboard.dismiss();
-    pendingOpponentId.current = card ? null : opponentId;
-    if (card) scrollView.current?.scrollToView(card);
-  }
-
-  function handleCardLayout(opponentId: string): void {
-    if (opponentId === pendingOpponentId.current) scrollToCard(opponentId);
-  }
+  const { scrollToCard, registerCard, handleCardLayout } = useCardScroll(scrollView);
 
   function renderCard(lookup: AthleteLookup): ReactNode {
     const athlete = lookup.data ?? { id: lookup.id, name: null };
@@ -79,8 +67,8 @@ export function OpponentList({ me, scrollView }: OpponentListProps): ReactNode {
           <View
             key={lookup.id}
             collapsable={false}
-            onLayout={() => handleCardLayout(lookup.id)}
-            ref={(card) => void cards.current.set(lookup.id, card)}
+            onLayout={handleCardLayout}
+            ref={(card) => registerCard(lookup.id, card)}
           >
             {renderCard(lookup)}
           </View>
