@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
+  maxWorkers: 2,
   // With a cold cache, the first tests transform every module that their screens require.
   testTimeout: 300_000,
   projects: ["ios", "android"].map((platform) => ({
