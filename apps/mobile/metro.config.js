@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
@@ -6,5 +7,8 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// The default is a single worker on two cores.
+config.maxWorkers = availableParallelism();
 
 module.exports = config;
