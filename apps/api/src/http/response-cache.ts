@@ -3,7 +3,7 @@ import type { EncodedBody, Encoding } from "./encoded-body";
 
 export type ResponseCache = LRUCache<string, EncodedBody>;
 
-const MAX_CACHE_BYTES = 24 * 1024 * 1024;
+const MAX_CACHE_BYTES = 16 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
 
 export function createCacheKey(url: string, encoding: Encoding): string {
