@@ -23,6 +23,7 @@ function ScoreLine({ side, isMarked }: { side: AthleteMatch; isMarked: boolean }
       alignItems="center"
       gap="$1"
       paddingHorizontal="$3"
+      paddingVertical="$1"
       backgroundColor={isMarked ? "$accentSoft" : undefined}
     >
       <EntrantLink

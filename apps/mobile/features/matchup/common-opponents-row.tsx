@@ -22,9 +22,14 @@ interface ColumnLabels {
 function TotalColumn({ name, record }: { name: string; record: WinLossRecord }): ReactNode {
   return (
     <YStack width={COLUMN_WIDTH} gap="$0.5" alignSelf="flex-end">
-      <Text variant="caption" muted textAlign="center">
-        {name}
-      </Text>
+      {/* One word a line, reaching into the gaps, so that a long surname never breaks in two. */}
+      <YStack marginHorizontal={-5}>
+        {name.split(" ").map((word, index) => (
+          <Text key={index} variant="caption" muted textAlign="center" numberOfLines={1}>
+            {word}
+          </Text>
+        ))}
+      </YStack>
       <RecordBadge record={record} paddingHorizontal={0} />
     </YStack>
   );
