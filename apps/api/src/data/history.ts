@@ -9,7 +9,8 @@ import {
 import type { SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom, jsonBuildObject } from "kysely/helpers/postgres";
 import { selectJson, type Dataset } from "./dataset";
-import { toMatch } from "./match-row";
+import { aggregateRows } from "./json-rows";
+import { MATCH_ROW, toMatch } from "./match-row";
 import { buildAthleteMatchQuery } from "./matches";
 
 /** Selects every weekly rating of `athleteId`, oldest first. */
@@ -37,7 +38,7 @@ export async function loadHistory(dataset: Dataset, athlete: AthleteRow): Promis
   const { matchRows, ratings } = await selectJson(
     dataset,
     jsonBuildObject({
-      matchRows: jsonArrayFrom(buildAthleteMatchQuery(database, athlete.id)),
+      matchRows: aggregateRows(buildAthleteMatchQuery(database, athlete.id), MATCH_ROW),
       ratings: jsonArrayFrom(buildRatingQuery(database, athlete.id)),
     }),
   );

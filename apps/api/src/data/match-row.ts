@@ -1,34 +1,52 @@
-import type { MatchTable } from "@set-a-set/database";
-import { foldOuterWords, type Match, type MatchAthlete, type Side } from "@set-a-set/domain";
-import type { Selectable } from "kysely";
+import {
+  foldOuterWords,
+  type CalendarDay,
+  type Match,
+  type MatchAthlete,
+  type Side,
+} from "@set-a-set/domain";
+import { sql } from "kysely";
 import type { Dataset } from "./dataset";
 
-export type MatchRow = Selectable<MatchTable>;
+type SideRow = [
+  athleteId: number | null,
+  unlistedId: number | null,
+  publishedName: string | null,
+  ratingBefore: number | null,
+  ratingChange: number | null,
+  ratedWeek: CalendarDay | null,
+];
+
+export type MatchRow = [
+  id: string,
+  competitionId: string,
+  date: CalendarDay,
+  eventCategory: string | null,
+  phase: string | null,
+  winnerSide: Side | null,
+  walkover: boolean,
+  flagged: boolean,
+  setsA: number,
+  setsB: number,
+  pointsA: number[],
+  pointsB: number[],
+  sideA: SideRow,
+  sideB: SideRow,
+];
+
+/** One row of `matches`. An array takes about half as long as an object to write and to parse. */
+export const MATCH_ROW = sql<MatchRow>`json_build_array(
+  id, competition_id, date, event_category, phase, winner_side, walkover, flagged,
+  sets_a, sets_b, points_a, points_b,
+  json_build_array(athlete_a_id, unlisted_id_a, name_a, rating_before_a, rating_change_a, rated_week_a),
+  json_build_array(athlete_b_id, unlisted_id_b, name_b, rating_before_b, rating_change_b, rated_week_b)
+)`;
 
 /** The part of a dataset that `toMatch` reads. */
 export interface MatchLookups extends Pick<Dataset, "hiddenAthleteIds" | "hiddenNames"> {
   directory: { athletesById: ReadonlyMap<string, { name: string }> };
   competitionsById: ReadonlyMap<string, { name: string }>;
 }
-
-const SIDE_COLUMNS = {
-  A: {
-    id: "athlete_a_id",
-    unlistedId: "unlisted_id_a",
-    name: "name_a",
-    ratingBefore: "rating_before_a",
-    ratingChange: "rating_change_a",
-    ratedWeek: "rated_week_a",
-  },
-  B: {
-    id: "athlete_b_id",
-    unlistedId: "unlisted_id_b",
-    name: "name_b",
-    ratingBefore: "rating_before_b",
-    ratingChange: "rating_change_b",
-    ratedWeek: "rated_week_b",
-  },
-} as const;
 
 const HIDDEN_ATHLETE: MatchAthlete = {
   id: null,
@@ -39,55 +57,55 @@ const HIDDEN_ATHLETE: MatchAthlete = {
 };
 
 /** A side with no number may be a hidden athlete's if it has their first and last name. */
-function isHiddenSide(row: MatchRow, side: Side, lookups: MatchLookups): boolean {
-  const columns = SIDE_COLUMNS[side];
-  const federationNumber = row[columns.id] ?? row[columns.unlistedId];
+function isHiddenSide(
+  [athleteId, unlistedId, publishedName]: SideRow,
+  lookups: MatchLookups,
+): boolean {
+  const federationNumber = athleteId ?? unlistedId;
   if (federationNumber !== null) return lookups.hiddenAthleteIds.has(federationNumber);
-  const name = row[columns.name];
-  return name !== null && lookups.hiddenNames.has(foldOuterWords(name));
+  return publishedName !== null && lookups.hiddenNames.has(foldOuterWords(publishedName));
 }
 
-function toMatchAthlete(row: MatchRow, side: Side, lookups: MatchLookups): MatchAthlete {
-  if (isHiddenSide(row, side, lookups)) return HIDDEN_ATHLETE;
+function toMatchAthlete(side: SideRow, lookups: MatchLookups): MatchAthlete {
+  if (isHiddenSide(side, lookups)) return HIDDEN_ATHLETE;
 
-  const columns = SIDE_COLUMNS[side];
-  const id = row[columns.id]?.toString() ?? null;
+  const [athleteId, , publishedName, ratingBefore, ratingChange, ratedWeek] = side;
+  const id = athleteId?.toString() ?? null;
   const athlete = id === null ? undefined : lookups.directory.athletesById.get(id);
-  return {
-    id,
-    name: athlete?.name ?? row[columns.name],
-    ratingBefore: row[columns.ratingBefore],
-    ratingChange: row[columns.ratingChange],
-    ratedWeek: row[columns.ratedWeek],
-  };
+  return { id, name: athlete?.name ?? publishedName, ratingBefore, ratingChange, ratedWeek };
 }
 
 /** Converts `row`, masking the side of a hidden athlete. Every served Match comes from here. */
 export function toMatch(row: MatchRow, lookups: MatchLookups): Match {
-  const sides = { A: toMatchAthlete(row, "A", lookups), B: toMatchAthlete(row, "B", lookups) };
-  const competition = lookups.competitionsById.get(row.competition_id);
-  if (!competition) throw new Error(`competition_id ${row.competition_id} is not in the dataset`);
+  // prettier-ignore
+  const [
+    id, competitionId, date, eventCategory, phase, winnerSide, walkover, flagged,
+    setsA, setsB, pointsA, pointsB, sideA, sideB,
+  ] = row;
+  const sides = { A: toMatchAthlete(sideA, lookups), B: toMatchAthlete(sideB, lookups) };
+  const competition = lookups.competitionsById.get(competitionId);
+  if (!competition) throw new Error(`competition_id ${competitionId} is not in the dataset`);
   return {
-    id: row.id,
-    competitionId: row.competition_id,
-    date: row.date,
+    id,
+    competitionId,
+    date,
     athleteAId: sides.A.id,
     athleteBId: sides.B.id,
-    winnerId: row.winner_side && sides[row.winner_side].id,
-    winnerSide: row.winner_side,
-    walkover: row.walkover,
-    setsA: row.sets_a,
-    setsB: row.sets_b,
-    sets: row.points_a.map((pointsA, index) => ({
-      matchId: row.id,
+    winnerId: winnerSide && sides[winnerSide].id,
+    winnerSide,
+    walkover,
+    setsA,
+    setsB,
+    sets: pointsA.map((points, index) => ({
+      matchId: id,
       setNo: index + 1,
-      pointsA,
-      pointsB: row.points_b[index] ?? 0,
+      pointsA: points,
+      pointsB: pointsB[index] ?? 0,
     })),
-    flagged: row.flagged,
-    competition: { id: row.competition_id, name: competition.name },
-    eventCategory: row.event_category,
-    phase: row.phase,
+    flagged,
+    competition: { id: competitionId, name: competition.name },
+    eventCategory,
+    phase,
     athleteA: sides.A,
     athleteB: sides.B,
   };

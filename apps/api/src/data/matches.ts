@@ -1,11 +1,11 @@
-import type { Database, Schema } from "@set-a-set/database";
+import type { Database, MatchTable, Schema } from "@set-a-set/database";
 import type { Match } from "@set-a-set/domain";
-import type { SelectQueryBuilder } from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
+import type { Selectable, SelectQueryBuilder } from "kysely";
 import { selectJson, type Dataset } from "./dataset";
-import { toMatch, type MatchRow } from "./match-row";
+import { aggregateRows } from "./json-rows";
+import { MATCH_ROW, toMatch } from "./match-row";
 
-export type MatchQuery = SelectQueryBuilder<Schema, "matches", MatchRow>;
+export type MatchQuery = SelectQueryBuilder<Schema, "matches", Selectable<MatchTable>>;
 
 /** Selects every match, newest first. */
 export function buildMatchQuery(database: Database): MatchQuery {
@@ -28,6 +28,6 @@ export function buildAthleteMatchQuery(database: Database, ...athleteIds: string
 
 /** Loads the matches of `query`, with hidden athletes masked. */
 export async function loadMatches(dataset: Dataset, query: MatchQuery): Promise<Match[]> {
-  const rows = await selectJson(dataset, jsonArrayFrom(query));
+  const rows = await selectJson(dataset, aggregateRows(query, MATCH_ROW));
   return rows.map((row) => toMatch(row, dataset));
 }
