@@ -15,6 +15,7 @@ export interface Dataset {
   hiddenAthleteIds: ReadonlySet<number>;
   /** `foldOuterWords` of each hidden athlete's name. */
   hiddenNames: ReadonlySet<string>;
+  competitions: readonly Competition[];
   competitionsById: ReadonlyMap<string, Competition>;
   responseCache: ResponseCache;
   rowJsonCache: RowJsonCache;

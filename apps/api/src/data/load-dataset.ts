@@ -120,6 +120,7 @@ export async function loadDataset(database: Database): Promise<Dataset> {
     directory: await buildDirectory(payload, setImmediate),
     hiddenAthleteIds: new Set(hiddenAthletes.map((row) => row.athlete_id)),
     hiddenNames: new Set(hiddenAthletes.flatMap(({ name }) => (name ? foldOuterWords(name) : []))),
+    competitions,
     competitionsById: new Map(competitions.map((competition) => [competition.id, competition])),
     responseCache: createResponseCache(),
     rowJsonCache: new Map(),

@@ -62,8 +62,8 @@ const categoryMatchesRoute = createRoute({
 
 export const competitionRoutes = createRouter()
   .openapi(calendarRoute, (context) =>
-    sendCachedJson(context, ({ competitionsById }) =>
-      createSeasonCalendar(competitionsById.values(), context.req.valid("query").season),
+    sendCachedJson(context, ({ competitions }) =>
+      createSeasonCalendar(competitions, context.req.valid("query").season),
     ),
   )
   .openapi(competitionRoute, (context) =>

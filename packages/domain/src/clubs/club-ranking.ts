@@ -1,10 +1,11 @@
 import type { Gender } from "../athletes/categories";
 import type { Club } from "../athletes/club";
 import type { StateCode } from "../athletes/states";
+import { memoizeBySource } from "../collections/memoize";
 import type { Directory } from "../directory/directory";
 import { createRankCounter } from "../directory/rank-counter";
 import { compareText } from "../text/fold";
-import type { ClubRoster } from "./club-index";
+import type { ClubIndex, ClubRoster } from "./club-index";
 
 const CLUB_TEAM_SIZE = 5;
 
@@ -35,12 +36,9 @@ function rateClub({ club, athletes }: ClubRoster, gender: Gender): Omit<ClubStan
   return { club, athleteCount: members.length, meanRating };
 }
 
-function createClubRanking(
-  rosters: Iterable<ClubRoster>,
-  { gender, state }: ClubRankingQuery,
-): ClubStanding[] {
+function createClubRanking(index: ClubIndex, gender: Gender, state?: StateCode): ClubStanding[] {
   const getNextRank = createRankCounter();
-  return [...rosters]
+  return [...index.rostersById.values()]
     .filter(({ club }) => !state || club.state === state)
     .map((roster) => rateClub(roster, gender))
     .filter(({ athleteCount }) => athleteCount > 0)
@@ -56,14 +54,9 @@ function createClubRanking(
     }));
 }
 
+const getClubRanking = memoizeBySource(createClubRanking);
+
 /** Ranks the clubs that have an active athlete of the gender. Unranked clubs come last. */
-export function rankClubs(
-  { clubIndex, clubRankingCache }: Directory,
-  query: ClubRankingQuery,
-): ClubStanding[] {
-  const key = `${query.gender}/${query.state}`;
-  const ranking =
-    clubRankingCache.get(key) ?? createClubRanking(clubIndex.rostersById.values(), query);
-  clubRankingCache.set(key, ranking);
-  return ranking;
+export function rankClubs({ clubIndex }: Directory, query: ClubRankingQuery): ClubStanding[] {
+  return getClubRanking(clubIndex, query.gender, query.state);
 }

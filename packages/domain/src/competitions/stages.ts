@@ -29,7 +29,9 @@ function getStageKey(phaseName: string | null): string {
  * the groups by name, then any phase that is not recognized.
  */
 export function listStages(matches: readonly Match[]): Stage[] {
-  const matchesByKey = groupBy(matches, (match) => getStageKey(match.phase));
+  const phaseNames = new Set(matches.map((match) => match.phase));
+  const keysByName = new Map(Array.from(phaseNames, (name) => [name, getStageKey(name)]));
+  const matchesByKey = groupBy(matches, (match) => keysByName.get(match.phase) ?? "");
   return Array.from(matchesByKey, ([key, stageMatches]): Stage => {
     const phaseName = stageMatches[0].phase;
     return { key, phase: parsePhase(phaseName), phaseName, matches: stageMatches.reverse() };

@@ -2,7 +2,6 @@ import type { AbsoluteRankingEntry } from "../athletes/absolute-ranking";
 import type { AthleteRow } from "../athletes/athlete";
 import type { Gender } from "../athletes/categories";
 import { ClubIndex } from "../clubs/club-index";
-import type { ClubStanding } from "../clubs/club-ranking";
 import { groupBy } from "../collections/group-by";
 import { decodeAbsoluteRanking, decodeAthlete, type DirectoryPayload } from "./directory-payload";
 import { createRankCounter } from "./rank-counter";
@@ -22,8 +21,6 @@ export interface Directory {
   /** Its athlete indexes are indexes into `athletes`. */
   searchIndex: SearchIndex;
   clubIndex: ClubIndex;
-  /** Filled by `rankClubs`. */
-  clubRankingCache: Map<string, ClubStanding[]>;
 }
 
 const BATCH_SIZE = 1500;
@@ -68,7 +65,6 @@ export async function buildDirectory(
     rankedLists: new RankedLists(activeAthletes),
     searchIndex,
     clubIndex,
-    clubRankingCache: new Map(),
   };
 }
 
