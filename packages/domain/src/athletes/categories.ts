@@ -46,10 +46,16 @@ export function getRatingBands(gender: Gender): RatingBand[] {
   });
 }
 
+// Lowest first, where most athletes are: ranking a division looks up two bands for each of them.
+const ASCENDING_BANDS = { M: getRatingBands("M").reverse(), F: getRatingBands("F").reverse() };
+
 /** Returns the band that contains `rating`. A published category takes precedence over it. */
 export function getCategoryForRating(gender: Gender, rating: number): Category {
-  const minRatings = MIN_RATINGS[gender];
-  const category = CATEGORIES.find((candidate) => rating >= (minRatings[candidate] ?? Infinity));
+  let category: Category | undefined;
+  for (const band of ASCENDING_BANDS[gender]) {
+    if (rating >= band.minRating) category = band.category;
+    else break;
+  }
   if (!category) throw new RangeError(`rating must be at least 0, received ${rating}`);
   return category;
 }

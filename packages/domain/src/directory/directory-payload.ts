@@ -4,6 +4,7 @@ import type { Category, Gender } from "../athletes/categories";
 import type { Club } from "../athletes/club";
 import type { StateCode } from "../athletes/states";
 import type { CalendarDay } from "../calendar/calendar-day";
+import { groupBy } from "../collections/group-by";
 import { compareText, foldText } from "../text/fold";
 import {
   encodeDictionaryColumn,
@@ -55,16 +56,22 @@ export interface DirectoryPayload {
   absoluteRankings: AbsoluteRankingColumns;
 }
 
-function sortRecords(records: readonly DirectoryRecord[]): DirectoryRecord[] {
+function sortByName(records: readonly DirectoryRecord[]): DirectoryRecord[] {
   return records
-    .map((record) => ({ record, rating: record.rating, foldedName: foldText(record.name) }))
+    .map((record) => ({ record, foldedName: foldText(record.name) }))
     .sort(
       (left, right) =>
-        right.rating - left.rating ||
         compareText(left.foldedName, right.foldedName) ||
         Number(left.record.id) - Number(right.record.id),
     )
     .map(({ record }) => record);
+}
+
+/** Sorts one rating at a time, so that few folded names are in memory at once. */
+function sortRecords(records: readonly DirectoryRecord[]): DirectoryRecord[] {
+  return [...groupBy(records, (record) => record.rating)]
+    .sort(([left], [right]) => right - left)
+    .flatMap(([, ties]) => sortByName(ties));
 }
 
 export function encodeDirectory(source: DirectorySource): DirectoryPayload {

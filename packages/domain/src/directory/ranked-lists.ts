@@ -1,6 +1,8 @@
 import type { AthleteRow } from "../athletes/athlete";
 import type { Category, Gender } from "../athletes/categories";
 import type { CalendarDay } from "../calendar/calendar-day";
+import { groupBy } from "../collections/group-by";
+import { memoizeBySource } from "../collections/memoize";
 import { matchesFilter, type AthleteFilter } from "./athlete-filter";
 import { getPreviousCategory, getPreviousRating } from "./previous-week";
 import { createRankCounter, mapScoresToRanks } from "./rank-counter";
@@ -18,67 +20,76 @@ export interface RankedListFilter extends AthleteFilter {
   gender: Gender;
 }
 
+type Athletes = readonly AthleteRow[];
+
 // Clients choose `playedSince`, so its values need a bound. The other filters have few values.
-const MAX_CACHED_DAYS = 4;
+const MAX_CACHED_DAY_FILTERS = 6;
+
+// One pass serves the lists of every state, or of every category.
+const groupByState = memoizeBySource((athletes: Athletes) =>
+  groupBy(athletes, (athlete) => athlete.state),
+);
+const groupByCategory = memoizeBySource((athletes: Athletes) => ({
+  current: groupBy(athletes, (athlete) => athlete.category),
+  previous: groupBy(athletes, getPreviousCategory),
+}));
+
+/** A division's members change: last week's include those who have since left it. */
+function findMembers(
+  candidates: Athletes,
+  category?: Category,
+): Record<"current" | "previous", Athletes> {
+  if (!category) return { current: candidates, previous: candidates };
+  const { current, previous } = groupByCategory(candidates);
+  return { current: current.get(category) ?? [], previous: previous.get(category) ?? [] };
+}
 
 /** Ranks the `candidates` of `category`, or all of them when it is undefined. */
-function rankAthletes(candidates: readonly AthleteRow[], category?: Category): RankedList {
-  // A division's members change: last week's include those who have since left it.
-  const getListedPreviousRating = (athlete: AthleteRow): number | null =>
-    !category || getPreviousCategory(athlete) === category ? getPreviousRating(athlete) : null;
+function rankAthletes(candidates: Athletes, category?: Category): RankedList {
+  const { current, previous } = findMembers(candidates, category);
   const previousRanks = mapScoresToRanks(
-    candidates.map(getListedPreviousRating).filter((rating) => rating !== null),
+    previous.map(getPreviousRating).filter((rating) => rating !== null),
   );
-
-  const athletes = category
-    ? candidates.filter((athlete) => athlete.category === category)
-    : candidates;
   const getNextRank = createRankCounter();
   return {
-    athletes,
-    positions: athletes.map((athlete) => getNextRank(athlete.rating)),
+    athletes: current,
+    positions: current.map((athlete) => getNextRank(athlete.rating)),
     getPreviousPosition: (athlete) => {
-      const previousRating = getListedPreviousRating(athlete);
+      const wasListed = !category || getPreviousCategory(athlete) === category;
+      const previousRating = wasListed ? getPreviousRating(athlete) : null;
       return previousRating === null ? undefined : previousRanks.get(previousRating);
     },
   };
 }
 
+const getRankedList = memoizeBySource(rankAthletes);
+
 /** Ranks each list on first use, so that a later page costs only its own rows. */
 export class RankedLists {
-  /** In order of last use. */
-  private readonly listsByDay = new Map<CalendarDay | undefined, Map<string, RankedList>>();
+  /** Keyed by gender and day, in order of last use. An entry's lists are released with it. */
+  private readonly recentPlayers = new Map<string, Athletes>();
 
-  constructor(private readonly activeAthletes: Record<Gender, readonly AthleteRow[]>) {}
+  constructor(private readonly activeAthletes: Record<Gender, Athletes>) {}
 
   getList({ gender, category, state, playedSince }: RankedListFilter): RankedList {
-    const lists = this.getListsOfDay(playedSince);
-    const key = `${gender}/${category}/${state}`;
-    let list = lists.get(key);
-    if (!list) {
-      list = rankAthletes(this.findCandidates({ gender, category, state, playedSince }), category);
-      lists.set(key, list);
-    }
-    return list;
+    const athletes = playedSince
+      ? this.getRecentPlayers(gender, playedSince)
+      : this.activeAthletes[gender];
+    return getRankedList(state ? (groupByState(athletes).get(state) ?? []) : athletes, category);
   }
 
-  /** Applies every field of `filter` but `category`. */
-  private findCandidates({ category, ...filter }: RankedListFilter): readonly AthleteRow[] {
-    const athletes = this.activeAthletes[filter.gender];
-    if (!filter.state && !filter.playedSince) return athletes;
-    // The divisions of one filter share a single scan of the directory.
-    if (category) return this.getList(filter).athletes;
-    return athletes.filter((athlete) => matchesFilter(athlete, filter));
-  }
-
-  private getListsOfDay(playedSince: CalendarDay | undefined): Map<string, RankedList> {
-    const lists = this.listsByDay.get(playedSince) ?? new Map<string, RankedList>();
-    this.listsByDay.delete(playedSince);
-    this.listsByDay.set(playedSince, lists);
-    if (this.listsByDay.size > MAX_CACHED_DAYS) {
-      const [leastRecentDay] = this.listsByDay.keys();
-      this.listsByDay.delete(leastRecentDay);
+  private getRecentPlayers(gender: Gender, playedSince: CalendarDay): Athletes {
+    const key = `${gender}/${playedSince}`;
+    const filter = { playedSince };
+    const athletes =
+      this.recentPlayers.get(key) ??
+      this.activeAthletes[gender].filter((athlete) => matchesFilter(athlete, filter));
+    this.recentPlayers.delete(key);
+    this.recentPlayers.set(key, athletes);
+    if (this.recentPlayers.size > MAX_CACHED_DAY_FILTERS) {
+      const [leastRecentKey = key] = this.recentPlayers.keys();
+      this.recentPlayers.delete(leastRecentKey);
     }
-    return lists;
+    return athletes;
   }
 }

@@ -2,13 +2,15 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { createHistory, type HistoryOptions } from "../../test/create-history";
 import { createMatch } from "../../test/create-match";
+import { createAthleteWeek } from "./athlete-week";
 import { summarizeWeek } from "./week-digest";
 
 /** Ids count from 1, and the newest week starts on 2025-03-17. */
 function createDigest(...options: HistoryOptions[]) {
-  return summarizeWeek(
-    options.map((fields, index) => createHistory({ id: String(index + 1), ...fields })),
-  )!;
+  const histories = options.map((fields, index) =>
+    createHistory({ id: String(index + 1), ...fields }),
+  );
+  return summarizeWeek(histories.map(createAthleteWeek))!;
 }
 
 describe("summarizeWeek", () => {
@@ -16,6 +18,13 @@ describe("summarizeWeek", () => {
     const matches = ["2025-03-16", "2025-03-10", "2025-03-09"].map((date) => createMatch({ date }));
     expect(createDigest({ matches }).appearances).toMatchObject([
       { record: { wins: 2, losses: 0 } },
+    ]);
+  });
+
+  it("counts from the same Monday for an athlete whose newest snapshot is older", () => {
+    const matches = ["2025-03-10", "2025-03-09"].map((date) => createMatch({ date }));
+    expect(createDigest({ matches, lastWeekStart: "2025-03-10" }, {}).appearances).toMatchObject([
+      { record: { wins: 1, losses: 0 } },
     ]);
   });
 

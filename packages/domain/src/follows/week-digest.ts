@@ -1,9 +1,8 @@
 import type { AthleteRow } from "../athletes/athlete";
 import { isHigherCategory, type Category } from "../athletes/categories";
-import { addCalendarDays, type CalendarDay } from "../calendar/calendar-day";
-import type { AthleteHistory } from "../history/history";
-import { countRecord, type WinLossRecord } from "../history/match-record";
-import { orientMatches } from "../matches/athlete-match";
+import type { CalendarDay } from "../calendar/calendar-day";
+import { countResults, type WinLossRecord } from "../history/match-record";
+import { getPreviousWeekStart, type AthleteWeek } from "./athlete-week";
 
 const MAX_MOVE_COUNT = 5;
 
@@ -20,21 +19,18 @@ export interface WeekDigest {
   peaks: Entries<{ previousPeak: number }>;
 }
 
-function listAppearances(
-  histories: AthleteHistory[],
-  since: CalendarDay,
-): WeekDigest["appearances"] {
-  return histories
-    .map(({ athlete, matches }) => {
-      const recentMatches = matches.filter((match) => match.date >= since);
-      return { athlete, record: countRecord(orientMatches(recentMatches, athlete.id)) };
-    })
+function listAppearances(weeks: AthleteWeek[], since: CalendarDay): WeekDigest["appearances"] {
+  return weeks
+    .map(({ athlete, results }) => ({
+      athlete,
+      record: countResults(results.filter(({ date }) => date >= since).map(({ result }) => result)),
+    }))
     .filter(({ record }) => record.wins + record.losses > 0)
     .sort((left, right) => right.record.wins - left.record.wins);
 }
 
-function listMoves(histories: AthleteHistory[]): WeekDigest["moves"] {
-  return histories
+function listMoves(weeks: AthleteWeek[]): WeekDigest["moves"] {
+  return weeks
     .flatMap(({ athlete }) =>
       athlete.weeklyChange ? { athlete, change: athlete.weeklyChange } : [],
     )
@@ -42,42 +38,36 @@ function listMoves(histories: AthleteHistory[]): WeekDigest["moves"] {
     .slice(0, MAX_MOVE_COUNT);
 }
 
-function listPromotions(histories: AthleteHistory[]): WeekDigest["promotions"] {
-  return histories.flatMap(({ athlete, snapshots }) => {
-    const previousCategory = snapshots.at(-2)?.category;
+function listPromotions(weeks: AthleteWeek[]): WeekDigest["promotions"] {
+  return weeks.flatMap(({ athlete, previousCategory }) => {
     const isPromoted = previousCategory && isHigherCategory(athlete.category, previousCategory);
     return isPromoted ? { athlete, previousCategory } : [];
   });
 }
 
-function listPeaks(histories: AthleteHistory[]): WeekDigest["peaks"] {
-  return histories.flatMap(({ athlete, snapshots }) => {
-    const earlierRatings = snapshots.slice(0, -1).map(({ rating }) => rating);
-    const previousPeak = Math.max(...earlierRatings);
-    const isPeak = earlierRatings.length > 0 && athlete.rating > previousPeak;
-    return isPeak ? { athlete, previousPeak } : [];
-  });
+function listPeaks(weeks: AthleteWeek[]): WeekDigest["peaks"] {
+  return weeks.flatMap(({ athlete, previousPeak }) =>
+    previousPeak !== null && athlete.rating > previousPeak ? { athlete, previousPeak } : [],
+  );
 }
 
 /** Summarizes the newest week of the active athletes. Returns null when they have no snapshot. */
-export function summarizeWeek(histories: readonly AthleteHistory[]): WeekDigest | null {
-  const activeHistories = histories.filter(({ athlete }) => athlete.active);
-  const weekStart = activeHistories
-    .flatMap(({ snapshots }) => snapshots.at(-1)?.weekStart ?? [])
+export function summarizeWeek(weeks: readonly AthleteWeek[]): WeekDigest | null {
+  const activeWeeks = weeks.filter(({ athlete }) => athlete.active);
+  const newestWeekStart = activeWeeks
+    .flatMap(({ weekStart }) => weekStart ?? [])
     .sort()
     .at(-1);
-  if (weekStart === undefined) return null;
+  if (newestWeekStart === undefined) return null;
 
   // An athlete whom the newest import did not list still carries an earlier week's change.
-  const updatedHistories = activeHistories.filter(
-    ({ snapshots }) => snapshots.at(-1)?.weekStart === weekStart,
-  );
-  const playedSince = addCalendarDays(weekStart, -7);
+  const newestWeeks = activeWeeks.filter(({ weekStart }) => weekStart === newestWeekStart);
+  const playedSince = getPreviousWeekStart(newestWeekStart);
   return {
     playedSince,
-    appearances: listAppearances(activeHistories, playedSince),
-    moves: listMoves(updatedHistories),
-    promotions: listPromotions(updatedHistories),
-    peaks: listPeaks(updatedHistories),
+    appearances: listAppearances(activeWeeks, playedSince),
+    moves: listMoves(newestWeeks),
+    promotions: listPromotions(newestWeeks),
+    peaks: listPeaks(newestWeeks),
   };
 }
