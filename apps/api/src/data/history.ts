@@ -6,11 +6,11 @@ import {
   type RatingSnapshot,
   type WeeklyRating,
 } from "@set-a-set/domain";
-import type { SelectQueryBuilder } from "kysely";
-import { jsonArrayFrom, jsonBuildObject } from "kysely/helpers/postgres";
+import { sql, type SelectQueryBuilder } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { selectJson, type Dataset } from "./dataset";
 import { aggregateRows } from "./json-rows";
-import { MATCH_ROW, toMatch } from "./match-row";
+import { MATCH_ROW, toMatch, type MatchRow } from "./match-row";
 import { buildAthleteMatchQuery } from "./matches";
 
 /** Selects every weekly rating of `athleteId`, oldest first. */
@@ -35,12 +35,12 @@ export async function loadSnapshots(
 
 export async function loadHistory(dataset: Dataset, athlete: AthleteRow): Promise<AthleteHistory> {
   const { database, directory } = dataset;
-  const { matchRows, ratings } = await selectJson(
+  const [matchRows, ratings] = await selectJson(
     dataset,
-    jsonBuildObject({
-      matchRows: aggregateRows(buildAthleteMatchQuery(database, athlete.id), MATCH_ROW),
-      ratings: jsonArrayFrom(buildRatingQuery(database, athlete.id)),
-    }),
+    sql<[MatchRow[], WeeklyRating[]]>`json_build_array(
+      ${aggregateRows(buildAthleteMatchQuery(database, athlete.id), MATCH_ROW)},
+      ${jsonArrayFrom(buildRatingQuery(database, athlete.id))}
+    )`,
   );
   return {
     athlete,

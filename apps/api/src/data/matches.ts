@@ -1,6 +1,6 @@
 import type { Database, MatchTable, Schema } from "@set-a-set/database";
 import type { Match } from "@set-a-set/domain";
-import type { Selectable, SelectQueryBuilder } from "kysely";
+import type { QueryCreator, Selectable, SelectQueryBuilder } from "kysely";
 import { selectJson, type Dataset } from "./dataset";
 import { aggregateRows } from "./json-rows";
 import { MATCH_ROW, toMatch } from "./match-row";
@@ -8,7 +8,7 @@ import { MATCH_ROW, toMatch } from "./match-row";
 export type MatchQuery = SelectQueryBuilder<Schema, "matches", Selectable<MatchTable>>;
 
 /** Selects every match, newest first. */
-export function buildMatchQuery(database: Database): MatchQuery {
+export function buildMatchQuery(database: QueryCreator<Schema>): MatchQuery {
   return database
     .selectFrom("matches")
     .selectAll()

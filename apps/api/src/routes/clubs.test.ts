@@ -11,18 +11,23 @@ import {
 import { shareTestServer } from "../test/test-server";
 
 const HIDDEN_MEMBER = 300;
+const DORMANT_MEMBER = 400;
 const TEAM_IDS = [301, 302, 303, 304, 305];
 
 const api = shareTestServer(async (database) => {
   await insertSampleData(database);
   await database
     .insertInto("clubs")
-    .values({ id: "remo-pa", name: "Clube do Remo", state: "PA" })
+    .values([
+      { id: "remo-pa", name: "Clube do Remo", state: "PA" },
+      { id: "tuna-pa", name: "Tuna", state: "PA" },
+    ])
     .execute();
   await database
     .insertInto("athletes")
     .values([
       createAthleteRow(HIDDEN_MEMBER, { club_id: "nipo-sp" }),
+      createAthleteRow(DORMANT_MEMBER, { club_id: "tuna-pa", active: false }),
       ...TEAM_IDS.map((id) => createAthleteRow(id, { club_id: "remo-pa", rating: id })),
     ])
     .execute();
@@ -35,6 +40,14 @@ const api = shareTestServer(async (database) => {
         createMatchRow(`teammates-${index}`, {
           athlete_a_id: 301,
           athlete_b_id: 302,
+          play_order: index,
+        }),
+      ),
+      createMatchRow("comeback", { athlete_a_id: DORMANT_MEMBER }),
+      ...Array.from({ length: 60 }, (_, index) =>
+        createMatchRow(`old-${index}`, {
+          athlete_a_id: DORMANT_MEMBER,
+          date: "2019-05-04",
           play_order: index,
         }),
       ),
@@ -92,6 +105,14 @@ test("a club has its 50 newest matches, with a match between teammates once", as
   expect(listIds(matches)).toEqual(
     Array.from({ length: 50 }, (_, index) => `teammates-${59 - index}`),
   );
+});
+
+test("older matches complete the 50 of a club with few recent ones", async () => {
+  const { matches } = await api.getJson("/clubs/tuna-pa/matches");
+  expect(listIds(matches)).toEqual([
+    "comeback",
+    ...Array.from({ length: 49 }, (_, index) => `old-${59 - index}`),
+  ]);
 });
 
 test.each([
