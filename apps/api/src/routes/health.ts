@@ -1,6 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 import { z } from "zod";
 import { createRouter, describeResponses } from "../http/router";
+import type { JsonResponse } from "../http/send-json";
 
 const healthRoute = createRoute({
   method: "get",
@@ -11,5 +12,7 @@ const healthRoute = createRoute({
 
 export const healthRoutes = createRouter().openapi(healthRoute, (context) => {
   context.get("store").assertHealthy();
-  return context.json({ status: "ok" as const }, 200, { "cache-control": "no-store" });
+  // `context.json` would build a Headers object; see send-body.ts.
+  const headers = { "cache-control": "no-store", "content-type": "application/json" };
+  return new Response('{"status":"ok"}', { headers }) as JsonResponse<{ status: "ok" }>;
 });

@@ -1,8 +1,10 @@
 import { createRoute } from "@hono/zod-openapi";
-import type { LatestSync } from "@set-a-set/domain";
+import { memoizeBySource, type LatestSync } from "@set-a-set/domain";
 import { z } from "zod";
+import { encodeBody, type Encoding } from "../http/encoded-body";
 import { createRouter, describeResponses } from "../http/router";
-import { sendJson } from "../http/send-json";
+import { negotiateEncoding } from "../http/send-body";
+import { sendEncodedJson, sendJson, serializeJson } from "../http/send-json";
 
 const latestSyncSchema: z.ZodType<LatestSync> = z.object({
   id: z.string(),
@@ -22,7 +24,14 @@ const latestSyncRoute = createRoute({
   responses: describeResponses(latestSyncSchema.nullable()),
 });
 
-// Not cached: a run starts and fails without changing the data version.
-export const syncRoutes = createRouter().openapi(latestSyncRoute, (context) =>
-  sendJson(context, context.get("store").getLatestSync()),
+// Not in the response cache: a run starts and fails without changing the data version.
+const encodeLatestSync = memoizeBySource((latestSync: LatestSync, encoding: Encoding) =>
+  encodeBody(serializeJson(latestSync), encoding),
 );
+
+export const syncRoutes = createRouter().openapi(latestSyncRoute, (context) => {
+  const latestSync = context.get("store").getLatestSync();
+  if (!latestSync) return sendJson<LatestSync | null>(context, null);
+  const body = encodeLatestSync(latestSync, negotiateEncoding(context));
+  return sendEncodedJson<LatestSync | null>(context, body);
+});
