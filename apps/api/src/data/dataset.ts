@@ -1,9 +1,8 @@
 import type { Database } from "@set-a-set/database";
 import type { AthleteRow, Competition, Directory } from "@set-a-set/domain";
-import type { AliasableExpression } from "kysely";
+import { sql, type Expression } from "kysely";
 import { ApiError } from "../http/api-error";
 import type { EncodedBody, Encoding } from "../http/encoded-body";
-import type { RowJsonCache } from "../http/list-json";
 import type { ResponseCache } from "../http/response-cache";
 
 /** What the server holds in memory for one data version. */
@@ -18,7 +17,6 @@ export interface Dataset {
   competitions: readonly Competition[];
   competitionsById: ReadonlyMap<string, Competition>;
   responseCache: ResponseCache;
-  rowJsonCache: RowJsonCache;
   /** Returns the serialized DirectoryPayload, compressed at most once for each `encoding`. */
   getDirectoryBody: (encoding: Encoding) => Promise<EncodedBody>;
 }
@@ -36,18 +34,16 @@ export function createUnavailableError(cause?: unknown): ApiError {
  */
 export async function selectJson<Value>(
   dataset: Dataset,
-  expression: AliasableExpression<Value>,
+  expression: Expression<Value>,
 ): Promise<Value> {
-  const { version, value } = await dataset.database
-    .selectFrom("data_version")
-    .select(["version", expression.as("value")])
-    .$castTo<{ version: string; value: Value }>()
-    .executeTakeFirstOrThrow()
-    .catch((cause: unknown) => {
-      throw createUnavailableError(cause);
-    });
-  if (version !== dataset.directory.dataVersion) throw new StaleDatasetError();
-  return value;
+  const query = sql<{ version: string; value: Value }>`
+    select version, ${expression} as value from data_version
+  `;
+  const { rows } = await query.execute(dataset.database).catch((cause: unknown) => {
+    throw createUnavailableError(cause);
+  });
+  if (rows[0]?.version !== dataset.directory.dataVersion) throw new StaleDatasetError();
+  return rows[0].value;
 }
 
 /** Returns the row of `athleteId`. An unknown and a hidden athlete give the same 404. */

@@ -8,54 +8,12 @@ import {
   type Club,
   type Competition,
   type DirectoryPayload,
-  type DirectoryRecord,
 } from "@set-a-set/domain";
-import { sql } from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { encodeSharedBody, type EncodedBody, type Encoding } from "../http/encoded-body";
 import { createResponseCache } from "../http/response-cache";
 import { serializeJson } from "../http/send-json";
 import type { Dataset } from "./dataset";
-
-// Keeps each statement far below the query timeout at any table size.
-const ATHLETE_BATCH_SIZE = 2000;
-const ISO_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
-
-async function loadAthleteBatch(database: Database, afterId: number): Promise<DirectoryRecord[]> {
-  const query = database
-    .selectFrom("athletes")
-    .select([
-      sql<string>`id::text`.as("id"),
-      "name",
-      "gender",
-      "club_id as clubId",
-      "state",
-      "category",
-      "rating",
-      "active",
-      sql<string>`to_char(updated_at at time zone 'UTC', ${ISO_TIMESTAMP_FORMAT})`.as("updatedAt"),
-      "weekly_change as weeklyChange",
-      "form",
-      "last_played_on as lastPlayedOn",
-    ])
-    .where("id", ">", afterId)
-    .where("id", "not in", database.selectFrom("hidden_athletes").select("athlete_id"))
-    .orderBy("athletes.id")
-    .limit(ATHLETE_BATCH_SIZE);
-  const { rows } = await database
-    .selectNoFrom(jsonArrayFrom(query).as("rows"))
-    .executeTakeFirstOrThrow();
-  return rows;
-}
-
-async function loadAthletes(database: Database): Promise<DirectoryRecord[]> {
-  const athletes: DirectoryRecord[] = [];
-  for (;;) {
-    const batch = await loadAthleteBatch(database, Number(athletes.at(-1)?.id ?? 0));
-    athletes.push(...batch);
-    if (batch.length < ATHLETE_BATCH_SIZE) return athletes;
-  }
-}
+import { loadAthletes } from "./load-athletes";
 
 function loadClubs(database: Database): Promise<Club[]> {
   return database
@@ -123,7 +81,6 @@ export async function loadDataset(database: Database): Promise<Dataset> {
     competitions,
     competitionsById: new Map(competitions.map((competition) => [competition.id, competition])),
     responseCache: createResponseCache(),
-    rowJsonCache: new Map(),
     getDirectoryBody: createDirectoryEncoder(payload),
   };
 }

@@ -1,38 +1,58 @@
-import type { AthletePage, AthleteRow, SearchResult, Standing } from "@set-a-set/domain";
+import type { AthletePage, AthleteRow, Club, SearchResult, Standing } from "@set-a-set/domain";
 
-// A row is the same in every list, so these functions serialize it once for each data version.
-// A cached row holds its UTF-8 bytes as a latin1 string, which joins and copies with no encoding.
+// JSON.stringify and UTF-8 encoding would be half of a list's cost. These functions write the same
+// bytes from a template, as a latin1 string that holds one UTF-8 byte in each character.
 
-export type RowJsonCache = Map<AthleteRow, string>;
+const UNESCAPED_ASCII = /^[\w .'-]*$/;
 
-const MAX_CACHED_ROWS = 50_000;
+function serializeValue(value: unknown): string {
+  return Buffer.from(JSON.stringify(value)).toString("latin1");
+}
 
-/** Returns the JSON of `athlete` without the enclosing braces. */
-function serializeFields(athlete: AthleteRow, cache: RowJsonCache): string {
-  let json = cache.get(athlete);
+function serializeText(text: string | null): string {
+  return text !== null && UNESCAPED_ASCII.test(text) ? `"${text}"` : serializeValue(text);
+}
+
+/** For a column whose type or constraint allows no character that needs escaping or encoding. */
+function serializeCode(code: string | null): string {
+  return code === null ? "null" : `"${code}"`;
+}
+
+const jsonByClub = new WeakMap<Club, string>();
+
+function serializeClub(club: Club | null): string {
+  if (!club) return "null";
+  let json = jsonByClub.get(club);
   if (json === undefined) {
-    json = Buffer.from(JSON.stringify(athlete).slice(1, -1)).toString("latin1");
-    if (cache.size < MAX_CACHED_ROWS) cache.set(athlete, json);
+    json = serializeValue(club);
+    jsonByClub.set(club, json);
   }
   return json;
 }
 
+/** Returns the JSON of `row` without the enclosing braces. */
+function serializeFields(row: AthleteRow): string {
+  return (
+    `"id":"${row.id}","federationId":"${row.federationId}","name":${serializeText(row.name)}` +
+    `,"gender":"${row.gender}","clubId":${serializeText(row.clubId)}` +
+    `,"state":${serializeCode(row.state)},"category":"${row.category}","rating":${row.rating}` +
+    `,"nationalRank":${row.nationalRank},"active":${row.active}` +
+    `,"updatedAt":"${row.updatedAt}","club":${serializeClub(row.club)}` +
+    `,"weeklyChange":${row.weeklyChange}` +
+    `,"form":"${row.form}","lastPlayedOn":${serializeCode(row.lastPlayedOn)}`
+  );
+}
+
 /** Returns the JSON of the page that `listStandings` gives for the same query. */
-export function serializeStandings(
-  { total, athletes: standings }: AthletePage<Standing>,
-  cache: RowJsonCache,
-): Buffer {
+export function serializeStandings({ total, athletes: standings }: AthletePage<Standing>): Buffer {
   const rows = standings.map(
     ({ position, positionChange, athlete }) =>
-      `{"position":${position},"positionChange":${positionChange},${serializeFields(athlete, cache)}}`,
+      `{"position":${position},"positionChange":${positionChange},${serializeFields(athlete)}}`,
   );
   return Buffer.from(`{"total":${total},"athletes":[${rows.join(",")}]}`, "latin1");
 }
 
-export function serializeSearchResult(
-  { athletes, truncated }: SearchResult,
-  cache: RowJsonCache,
-): Buffer {
-  const rows = athletes.map((athlete) => `{${serializeFields(athlete, cache)}}`);
+export function serializeSearchResult({ athletes, truncated }: SearchResult): Buffer {
+  const rows = athletes.map((athlete) => `{${serializeFields(athlete)}}`);
   return Buffer.from(`{"athletes":[${rows.join(",")}],"truncated":${truncated}}`, "latin1");
 }

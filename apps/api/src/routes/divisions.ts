@@ -20,7 +20,7 @@ export const divisionRoute = createRoute({
 });
 
 export const divisionRoutes = createRouter().openapi(divisionRoute, (context) =>
-  sendCachedContent<AthletePage>(context, ({ directory, rowJsonCache }) =>
-    serializeStandings(findStandings(directory, context.req.valid("query")), rowJsonCache),
+  sendCachedContent<AthletePage>(context, ({ directory }) =>
+    serializeStandings(findStandings(directory, context.req.valid("query"))),
   ),
 );

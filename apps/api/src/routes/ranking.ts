@@ -16,7 +16,7 @@ export const rankingRoute = createRoute({
 });
 
 export const rankingRoutes = createRouter().openapi(rankingRoute, (context) =>
-  sendCachedContent<AthletePage>(context, ({ directory, rowJsonCache }) =>
-    serializeStandings(findStandings(directory, context.req.valid("query")), rowJsonCache),
+  sendCachedContent<AthletePage>(context, ({ directory }) =>
+    serializeStandings(findStandings(directory, context.req.valid("query"))),
   ),
 );

@@ -36,7 +36,7 @@ export const searchRoute = createRoute({
 });
 
 export const searchRoutes = createRouter().openapi(searchRoute, (context) =>
-  sendCachedContent<SearchResult>(context, ({ directory, rowJsonCache }) =>
-    serializeSearchResult(searchAthletes(directory, context.req.valid("query")), rowJsonCache),
+  sendCachedContent<SearchResult>(context, ({ directory }) =>
+    serializeSearchResult(searchAthletes(directory, context.req.valid("query"))),
   ),
 );
