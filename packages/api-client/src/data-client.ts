@@ -2,6 +2,7 @@ import type { Directory, LatestSync } from "@set-a-set/domain";
 import { QueryClient } from "@tanstack/react-query";
 import { removeNotFoundCopies, removeOutdatedCopies } from "./copy-removal";
 import { LocalDirectory } from "./directory/local-directory";
+import { AthleteWeekReader } from "./histories/athlete-week-reader";
 import { HistoryDownloader } from "./histories/history-downloader";
 import { ApiRequester, type ApiRequesterOptions } from "./http/api-requester";
 import { createConnectivityStore } from "./http/connectivity";
@@ -54,6 +55,7 @@ export class DataClient {
   readonly queries: SavedQueries;
   readonly directory: LocalDirectory;
   readonly histories: HistoryDownloader;
+  readonly athleteWeeks: AthleteWeekReader;
   readonly synchronizer: Synchronizer;
 
   constructor(private readonly options: DataClientOptions) {
@@ -85,6 +87,7 @@ export class DataClient {
     this.queries = queries;
     this.directory = directory;
     this.histories = histories;
+    this.athleteWeeks = new AthleteWeekReader(persister, now);
     this.synchronizer = new Synchronizer({
       queryClient,
       connectivity,

@@ -3,6 +3,7 @@ export { DataClientProvider } from "./hooks/client-context";
 export { isPending, type Resource, type UnavailableStatus } from "./hooks/resource";
 export { SavedDataScope, useRefreshScope, useSavedDataNotice } from "./hooks/saved-data-scope";
 export type { AthletePagesResource } from "./hooks/use-athlete-pages";
+export * from "./hooks/use-athlete-weeks";
 export * from "./hooks/use-athletes";
 export { useCacheUsage, useClearCache } from "./hooks/use-cache-usage";
 export * from "./hooks/use-clubs";

@@ -1,4 +1,4 @@
-import { isPending, useAthleteHistories } from "@set-a-set/api-client";
+import { useAthleteWeeks } from "@set-a-set/api-client";
 import { summarizeWeek, type WeekDigest } from "@set-a-set/domain";
 import { CardsSkeleton, RowsCard, Section, Text } from "@set-a-set/ui";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
@@ -72,26 +72,20 @@ function DigestCard({ digest }: { digest: WeekDigest }): ReactNode {
 
 export function WeekDigestSection(): ReactNode {
   const { t } = useTranslation("home", { keyPrefix: "digest" });
-  const resources = useAthleteHistories(useFollows().map(({ athleteId }) => athleteId));
-  const histories = resources.flatMap(({ data }) => data ?? []);
+  const follows = useFollows();
+  const weeks = useAthleteWeeks(follows.map(({ athleteId }) => athleteId));
+  if (!weeks) return <Section title={t("title")}>{SKELETON}</Section>;
 
-  // Saved histories are restored one by one, and the cards below must not move with each.
-  const isRestoring = resources.some(({ status }) => status === "restoring");
-  if (isRestoring || resources.every(isPending)) {
-    return <Section title={t("title")}>{SKELETON}</Section>;
-  }
-
-  const digest = summarizeWeek(histories);
+  const digest = summarizeWeek(weeks);
   if (!digest) return null;
-  const isPartial = resources.some(({ status }) => status === "offline" || status === "failed");
   return (
     <Section title={t("title")}>
       <Deferred fallback={SKELETON}>
         <DigestCard digest={digest} />
       </Deferred>
-      {isPartial && (
+      {weeks.length < follows.length && (
         <Text variant="caption" muted>
-          {t("partial", { saved: histories.length, total: resources.length })}
+          {t("partial", { saved: weeks.length, total: follows.length })}
         </Text>
       )}
     </Section>

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useStore } from "zustand";
 import { removeAllCopies } from "../copy-removal";
@@ -7,9 +6,9 @@ import {
   getHistoryAthleteId,
   latestSyncQuery,
 } from "../queries/definitions";
-import { CACHE_ENTRIES_KEY } from "../queries/saved-query";
-import { sumSizes, type CacheEntryInfo } from "../storage/cache-layout";
+import { sumSizes } from "../storage/cache-layout";
 import { useDataClient } from "./client-context";
+import { useCacheEntries } from "./use-cache-entries";
 
 export interface CacheSection {
   count: number;
@@ -25,19 +24,9 @@ export interface CacheUsage {
   totalSize: number;
 }
 
-/** The stored entries, kept current. Empty until storage has been read. */
-export function useCacheEntries(): CacheEntryInfo[] {
-  const { cacheStore } = useDataClient();
-  const { data } = useQuery({
-    queryKey: CACHE_ENTRIES_KEY,
-    queryFn: () => cacheStore.listEntries(),
-  });
-  return data ?? [];
-}
-
 export function useCacheUsage(): CacheUsage {
   const directory = useStore(useDataClient().directory.store, (state) => state.directory);
-  const entries = useCacheEntries().filter(({ key }) => key !== latestSyncQuery.key);
+  const entries = useCacheEntries()?.filter(({ key }) => key !== latestSyncQuery.key) ?? [];
 
   const directories = entries.filter(({ key }) => key === directoryPayloadQuery.key);
   const histories = entries.filter(({ key }) => getHistoryAthleteId(key) !== undefined);

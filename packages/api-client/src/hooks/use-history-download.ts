@@ -1,9 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import type { DownloadResult } from "../histories/history-downloader";
-import { getHistoryAthleteId, latestSyncQuery } from "../queries/definitions";
+import { getHistoryAthleteId } from "../queries/definitions";
 import { useDataClient } from "./client-context";
-import { useCacheEntries } from "./use-cache-usage";
+import { useCacheEntries } from "./use-cache-entries";
+import { useDataVersion } from "./use-data-version";
 
 export interface HistoryDownload {
   /** How many of the athletes have a saved history of the current data version. */
@@ -20,21 +20,14 @@ interface RunningDownload {
   totalCount: number;
 }
 
-/** The newest data version that the server has announced. It sends no request. */
-function useDataVersion(): string | null {
-  const { queries } = useDataClient();
-  const { data: entry } = useQuery({ ...queries.getQueryOptions(latestSyncQuery), enabled: false });
-  return entry?.kind === "found" ? (entry.data?.dataVersion ?? null) : null;
-}
-
 /** Saves the histories of `athleteIds` on request. A download outlives the screen that started it. */
 export function useHistoryDownload(athleteIds: readonly string[]): HistoryDownload {
   const client = useDataClient();
   const [running, setRunning] = useState<RunningDownload | null>(null);
 
   const dataVersion = useDataVersion();
-  const currentEntries = useCacheEntries().filter((entry) => entry.dataVersion === dataVersion);
-  const savedIds = new Set(currentEntries.map(({ key }) => getHistoryAthleteId(key)));
+  const currentEntries = useCacheEntries()?.filter((entry) => entry.dataVersion === dataVersion);
+  const savedIds = new Set(currentEntries?.map(({ key }) => getHistoryAthleteId(key)));
   const savedCount = athleteIds.filter((athleteId) => savedIds.has(athleteId)).length;
 
   async function startDownload(): Promise<DownloadResult> {

@@ -9,17 +9,21 @@ import {
 import * as v from "valibot";
 import type { CacheStore } from "../storage/cache-store";
 import { decodeValue, encodeValue } from "../storage/codec";
-import { getQueryKey, type SavedCopy, type SavedQuery } from "./saved-query";
+import { getQueryKey, type CopyDefinition, type SavedCopy } from "./saved-query";
+import { copyStampSchema } from "./schemas";
+
+function getPersistedCopy(client: PersistedClient | undefined): unknown {
+  return client?.clientState.queries[0]?.state.data;
+}
 
 async function deserializeClient(text: string, schema: v.GenericSchema): Promise<PersistedClient> {
   const client = (await decodeValue(text)) as PersistedClient;
   const copySchema: v.GenericSchema<SavedCopy<unknown>> = v.object({
     kind: v.literal("found"),
     data: schema,
-    savedAt: v.number(),
-    dataVersion: v.nullable(v.string()),
+    ...copyStampSchema.entries,
   });
-  v.assert(copySchema, client.clientState.queries[0]?.state.data);
+  v.assert(copySchema, getPersistedCopy(client));
   return client;
 }
 
@@ -31,7 +35,7 @@ export class CopyPersister {
   ) {}
 
   /** Loads the saved copy of `query` into the query cache, whatever its age. */
-  async restoreCopy<Data>(query: SavedQuery<Data>): Promise<void> {
+  async restoreCopy<Data>(query: CopyDefinition<Data>): Promise<void> {
     try {
       await persistQueryClientRestore({
         queryClient: this.queryClient,
@@ -43,8 +47,19 @@ export class CopyPersister {
     }
   }
 
+  /** Returns the saved copy of `query` without keeping it in memory, and removes an unreadable one. */
+  async readCopy<Data>(query: CopyDefinition<Data>): Promise<SavedCopy<Data> | undefined> {
+    const persister = this.createPersister(query);
+    try {
+      return getPersistedCopy(await persister.restoreClient()) as SavedCopy<Data> | undefined;
+    } catch {
+      await persister.removeClient();
+      return undefined;
+    }
+  }
+
   /** Puts `copy` in the query cache at once, then in storage if it fits. Never rejects. */
-  saveCopy<Data>(query: SavedQuery<Data>, copy: SavedCopy<Data>): Promise<void> {
+  saveCopy<Data>(query: CopyDefinition<Data>, copy: SavedCopy<Data>): Promise<void> {
     const cachedCopy = this.queryClient.setQueryData<SavedCopy<Data>>(getQueryKey(query.key), copy);
     return persistQueryClientSave({
       queryClient: this.queryClient,
@@ -71,7 +86,7 @@ export class CopyPersister {
     if (!wasReplaced) await cacheStore.writeValue(key, transformedText, info.dataVersion);
   }
 
-  private createPersister<Data>(query: SavedQuery<Data>, copy?: SavedCopy<Data>): Persister {
+  private createPersister<Data>(query: CopyDefinition<Data>, copy?: SavedCopy<Data>): Persister {
     return createAsyncStoragePersister({
       key: query.key,
       serialize: encodeValue,

@@ -10,6 +10,9 @@ export interface SavedQuery<Data> extends ApiRequest<Data> {
   athleteId?: string;
 }
 
+/** What it takes to save and restore a copy. */
+export type CopyDefinition<Data> = Pick<SavedQuery<Data>, "key" | "schema">;
+
 export interface CopyStamp {
   savedAt: number;
   /** The server's data version when the request started; null when it was not known yet. */

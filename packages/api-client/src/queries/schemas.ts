@@ -2,6 +2,7 @@ import type {
   AthleteHistory,
   AthletePage,
   AthleteRow,
+  AthleteWeek,
   DirectoryPayload,
   LatestSync,
   Match,
@@ -30,6 +31,8 @@ const genderSchema = v.picklist(["M", "F"]);
 const categorySchema = createCodeSchema<AthleteRow["category"]>();
 const stateSchema = v.nullable(createCodeSchema<NonNullable<AthleteRow["state"]>>());
 const divisionSchema = createCodeSchema<AthleteHistory["absoluteRankings"][number]["division"]>();
+
+export const copyStampSchema = v.object({ savedAt: v.number(), dataVersion: nullableString });
 
 export const clubSchema = v.object({
   id: v.string(),
@@ -124,6 +127,14 @@ export const historySchema: v.GenericSchema<AthleteHistory> = v.object({
       change: nullableNumber,
     }),
   ),
+});
+
+export const athleteWeekSchema: v.GenericSchema<AthleteWeek> = v.object({
+  athlete: athleteRowSchema,
+  weekStart: nullableString,
+  results: v.array(v.object({ date: v.string(), result: v.picklist(["W", "L"]) })),
+  previousCategory: v.nullable(categorySchema),
+  previousPeak: nullableNumber,
 });
 
 const numberListSchema = createListSchema(v.number());

@@ -67,12 +67,11 @@ export async function encodeValue(value: unknown): Promise<string> {
 
 /** Rejects when `text` is not an output of `encodeValue`. */
 export async function decodeValue(text: string): Promise<unknown> {
-  await yieldToEventLoop();
   const [rootLine = "", ...segmentLines] = text.split("\n");
   const segments: unknown[][] = [];
   for (const line of segmentLines) {
-    segments.push(convertToItems(JSON.parse(decompressJson(line)) as Columns));
     await yieldToEventLoop();
+    segments.push(convertToItems(JSON.parse(decompressJson(line)) as Columns));
   }
   return JSON.parse(decompressJson(rootLine), (_key, child: unknown) => {
     if (!isSegmentRange(child)) return child;
