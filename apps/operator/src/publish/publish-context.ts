@@ -24,7 +24,18 @@ export async function executeStatement(context: PublishContext, statement: Sql):
   return Number(numAffectedRows);
 }
 
-export async function hasRows({ transaction }: PublishContext, query: Sql): Promise<boolean> {
-  const { rows } = await sql`select 1 where exists (${query})`.execute(transaction);
-  return rows.length > 0;
+/** Runs `query`, which must return one row, in the publishing transaction. */
+export async function selectRow<Row>(
+  context: PublishContext,
+  query: RawBuilder<Row>,
+): Promise<Row> {
+  context.signal.throwIfAborted();
+  const [row] = (await query.execute(context.transaction)).rows;
+  if (row === undefined) throw new Error("query returned no row");
+  return row;
+}
+
+export async function hasRows(context: PublishContext, query: Sql): Promise<boolean> {
+  const { exists } = await selectRow<{ exists: boolean }>(context, sql`select exists (${query})`);
+  return exists;
 }

@@ -5,7 +5,7 @@ import { publishAthletes } from "./athletes";
 import { publishClubs } from "./clubs";
 import { replaceDataVersion } from "./data-version";
 import { deactivateVanishedAthletes, recordListedAthletes } from "./listed-athletes";
-import { collectAffectedRows } from "./matches/affected-rows";
+import { collectAffectedIds, createChangedMatches } from "./matches/changed-matches";
 import {
   publishCompetitions,
   resolveCompetitionIds,
@@ -29,15 +29,20 @@ import { updateMatchSummaries, updateRatingSummaries } from "./summaries";
 /** The number of rows that each step changed, by a label for the run's report. */
 export type ChangeCounts = Record<string, number>;
 
-/** Each statement runs once, so compiling it costs more than it saves. */
-const CONFIGURE_TRANSACTION = sql`set local jit = off; set local work_mem = '64MB'`;
+/**
+ * Each statement runs once, so JIT compilation costs more than it saves. The default
+ * `random_page_cost` models a spinning disk, and makes a week's rows worth a scan of all matches.
+ */
+const CONFIGURE_TRANSACTION = sql`
+  set local jit = off; set local work_mem = '64MB'; set local random_page_cost = 1.1
+`;
 
 export function sumChangeCounts(counts: ChangeCounts): number {
   return Object.values(counts).reduce((sum, count) => sum + count, 0);
 }
 
 async function publishAthleteData(context: PublishContext): Promise<ChangeCounts> {
-  return {
+  const counts = {
     "athletes deactivated": await deactivateVanishedAthletes(context),
     "clubs changed": await publishClubs(context),
     "athletes changed": await publishAthletes(context),
@@ -45,24 +50,30 @@ async function publishAthleteData(context: PublishContext): Promise<ChangeCounts
     "snapshots backfilled": await backfillSnapshots(context),
     "ranking entries changed": await publishAbsoluteRankings(context),
   };
+  if (sumChangeCounts(counts) > 0) await updateRatingSummaries(context);
+  return counts;
 }
 
 async function publishMatchData(context: PublishContext): Promise<ChangeCounts> {
+  await createChangedMatches(context);
   await verifyStagedAthletes(context);
   await resolveCompetitionIds(context);
   const identifiedCount = await replaceOutdatedIds(context);
   await resolveMatchIds(context);
   await rejectRepeatedRows(context, "staged_matches", ["id"], "match");
-  await collectAffectedRows(context);
-  return {
+  const counts = {
     "matches identified": identifiedCount,
     "names completed": await completeNamesFromEvents(context),
     "competitions changed": await publishCompetitions(context),
     "match sides linked": await linkNewlyListedAthletes(context),
     "matches deleted": await deleteWithdrawnMatches(context),
     "matches changed": await mergeMatches(context),
-    "matches rated": await fitProfileMatches(context),
   };
+  await collectAffectedIds(context);
+  await updateCompetitionDates(context);
+  await updateMatchSummaries(context);
+  // A profile's rows are fitted by the competitions' dates, so those come first.
+  return { ...counts, "matches rated": await fitProfileMatches(context) };
 }
 
 /** Merges the staging tables into the published ones, and returns the counts that are not zero. */
@@ -72,14 +83,8 @@ export async function publishStagedRows(context: PublishContext): Promise<Change
 
   context.reportProgress({ phase: "Publishing athletes and ratings", completedCount: 0 });
   const athleteCounts = await publishAthleteData(context);
-  if (sumChangeCounts(athleteCounts) > 0) await updateRatingSummaries(context);
-
   context.reportProgress({ phase: "Publishing matches", completedCount: 0 });
   const matchCounts = await publishMatchData(context);
-  if (sumChangeCounts(matchCounts) > 0) {
-    await updateCompetitionDates(context);
-    await updateMatchSummaries(context);
-  }
   await recordListedAthletes(context);
 
   const counts = { ...athleteCounts, ...matchCounts };

@@ -18,7 +18,7 @@ import { foldOuterWords as foldOuterWordsInSql, foldWords } from "./names";
 import type { Sql } from "./publish-context";
 import { selectBandCategory } from "./rating-bands";
 
-const { clear, database, importFromFile, selectRows } = await setUpImportHarness();
+const { clear, database, importFromFile, importFromSite, selectRows } = await setUpImportHarness();
 
 const evaluate = async (expression: Sql) =>
   (await database.selectNoFrom(expression.as("value")).executeTakeFirstOrThrow()).value;
@@ -51,6 +51,19 @@ test("form and last day played agree with the domain's functions", async () => {
     },
   );
   await fc.assert(property.beforeEach(clear), { numRuns: 8 });
+});
+
+test.each([
+  ["winner", { winnerSide: "B" }, "LL"],
+  ["walkover", { walkover: true }, "L"],
+  ["date", { date: "2025-03-09" }, "WL"],
+  ["play order", { playOrder: 102 }, "WL"],
+] as const)("a corrected %s updates the form", async (_, correction, form) => {
+  const win = createMatch({ id: "100", playOrder: 100 });
+  const loss = createMatch({ id: "101", playOrder: 101, winnerSide: "B" });
+  await importFromSite([...createAthletes(2), win, loss]);
+  await importFromSite([...createAthletes(2), { ...win, ...correction }, loss]);
+  expect(await selectAthlete()).toMatchObject({ form });
 });
 
 test("the weekly change agrees with the domain's snapshots", async () => {

@@ -3,6 +3,7 @@ import { updateChangedRows } from "../merge-rows";
 import { isCompatibleName, isFullerName } from "../names";
 import { executeStatement, type PublishContext } from "../publish-context";
 import { rejectUnknownAthletes } from "../reject-rows";
+import { changeMatches } from "./changed-matches";
 import { SIDES, type SideColumns } from "./side-columns";
 
 async function unlinkUnverifiedSide(context: PublishContext, side: SideColumns): Promise<void> {
@@ -35,7 +36,7 @@ export async function verifyStagedAthletes(context: PublishContext): Promise<voi
 export async function linkNewlyListedAthletes(context: PublishContext): Promise<number> {
   let linkedCount = 0;
   for (const side of SIDES) {
-    linkedCount += await executeStatement(
+    linkedCount += await changeMatches(
       context,
       sql`
         update matches set ${sql.id(side.athleteId)} = athletes.id, ${sql.id(side.unlistedId)} = null

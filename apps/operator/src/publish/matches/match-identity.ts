@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { ANONYMOUS_ID_PREFIX, anonymizeMatchId } from "../../hiding/anonymous-match-id";
 import { foldWords } from "../names";
 import { executeStatement, hasRows, type PublishContext, type Sql } from "../publish-context";
+import { changeMatches } from "./changed-matches";
 import { deriveCompetitionId } from "./competitions";
 import { CARD_SET_COUNT, SIDES } from "./side-columns";
 import { WITHDRAWN_MATCH_IDS } from "./withdrawn-matches";
@@ -112,7 +113,7 @@ const FILL_MISSING_IDS = sql`
 export async function replaceOutdatedIds(context: PublishContext): Promise<number> {
   if (!(await hasRows(context, OUTDATED_IDS))) return 0;
   await executeStatement(context, CREATE_REPLACEMENT_TABLES);
-  return executeStatement(context, REPLACE_OUTDATED_IDS);
+  return changeMatches(context, REPLACE_OUTDATED_IDS);
 }
 
 /** Gives every staged match the id of the stored match that it repeats, or a new one. */

@@ -2,6 +2,7 @@ import type { MatchTable } from "@set-a-set/database";
 import { sql } from "kysely";
 import { mergeRows } from "../merge-rows";
 import type { PublishContext, Sql } from "../publish-context";
+import { RECORD_MERGED_MATCHES } from "./changed-matches";
 import { completeStagedResults } from "./complete-results";
 import { getPlayOrderOffset, reorderCompleteDays } from "./play-order";
 import {
@@ -85,5 +86,6 @@ export async function mergeMatches(context: PublishContext): Promise<number> {
       ...mergeSide(context, SIDE_A),
       ...mergeSide(context, SIDE_B),
     },
+    recordChanges: RECORD_MERGED_MATCHES,
   });
 }

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
-import { executeStatement, type PublishContext } from "../publish-context";
+import type { PublishContext } from "../publish-context";
+import { changeMatches } from "./changed-matches";
 import { FIRST_FILE_PLAY_ORDER } from "./play-order";
 
 const HAS_FEDERATION_KEY = sql`play_order < ${sql.lit(FIRST_FILE_PLAY_ORDER)}`;
@@ -21,5 +22,5 @@ export const WITHDRAWN_MATCH_IDS = sql`
 `;
 
 export function deleteWithdrawnMatches(context: PublishContext): Promise<number> {
-  return executeStatement(context, sql`delete from matches where id in (${WITHDRAWN_MATCH_IDS})`);
+  return changeMatches(context, sql`delete from matches where id in (${WITHDRAWN_MATCH_IDS})`);
 }

@@ -49,6 +49,33 @@ describe("a profile's match row", () => {
     expect(await selectMatches()).toMatchObject([{ rating_change_a: 20 }]);
   });
 
+  test("fits a match that extends its competition in the same run", async () => {
+    const firstRound = createMatch({ id: "99", date: "2025-02-22" });
+    await importFromSite([...athletes, firstRound]);
+    await importFromSite([...athletes, firstRound, createMatch(), createWinnerProfile()]);
+    expect(await selectValues("select rating_change_a from matches where id = '100'")).toEqual([
+      20,
+    ]);
+  });
+
+  test("fits once the other of two equal matches is withdrawn", async () => {
+    const match = createMatch({ playOrder: 100 });
+    const duplicate = createMatch({ id: "101", playOrder: 101 });
+    await importFromSite([...athletes, match, duplicate, createWinnerProfile()]);
+    await importFromSite([...athletes, match]);
+    expect(await selectMatches()).toMatchObject([{ rating_change_a: 20 }]);
+  });
+
+  test("fits once a corrected event name tells two equal matches apart", async () => {
+    const other = createMatch({ id: "101", eventId: "8" });
+    await importFromSite([...athletes, createMatch(), other, createWinnerProfile()]);
+    await importFromSite([...athletes, { ...other, competitionName: "Copa Santos" }]);
+    expect(await selectValues("select rating_change_a from matches order by id")).toEqual([
+      20,
+      null,
+    ]);
+  });
+
   test("never creates a match", async () => {
     await importFromSite([...athletes, createWinnerProfile()]);
     expect(await selectMatches()).toEqual([]);

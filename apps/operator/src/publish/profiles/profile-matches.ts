@@ -8,6 +8,10 @@ import { selectRatedWeek } from "./rating-history";
 /** A profile may date a match by its event's first day, which can precede the first singles match. */
 const MAX_DATE_OFFSET_DAYS = sql.lit(3);
 
+const IS_DURING_COMPETITION = sql`
+  pending.date between start_date - ${MAX_DATE_OFFSET_DAYS} and end_date + ${MAX_DATE_OFFSET_DAYS}
+`;
+
 /** Replaces the pending rows of each profile that was read. A row seen before keeps its week. */
 function replacePendingRows(context: PublishContext): Sql {
   const key = sql`athlete_id, date, rating_before, rating_change`;
@@ -27,6 +31,27 @@ function replacePendingRows(context: PublishContext): Sql {
     ) as seen using (${key})
   `;
 }
+
+/**
+ * The athletes whose pending rows may fit now: their profile was read, one of their matches changed,
+ * or a row is from the days of a competition that was read again.
+ */
+const CREATE_DUE_ATHLETES = sql`
+  analyze pending_profile_matches;
+
+  create temporary table due_athletes on commit drop as
+  select athlete_id as id from profile_reads
+  union select id from affected_athletes
+    where id in (select athlete_id from pending_profile_matches)
+  union select athlete_id
+    from competitions
+    join matches on competition_id = competitions.id
+    cross join unnest(array[athlete_a_id, athlete_b_id]) as athlete_id
+    join pending_profile_matches as pending using (athlete_id)
+    where competitions.id in (select id from incoming_competitions) and ${IS_DURING_COMPETITION};
+
+  analyze due_athletes;
+`;
 
 /** The sets that a card shows, as a pair that is the same whichever side comes first. */
 function getCardSets(alias: string): Sql {
@@ -50,9 +75,7 @@ function selectCandidates(side: SideColumns): Sql {
     join matches as stored on ${sql.id("stored", side.athleteId)} = pending.athlete_id
       and ${getCardSets("stored")} = ${getCardSets("pending")}
     join competitions on competitions.id = stored.competition_id
-    where pending.athlete_id in (select id from affected_athletes)
-      and pending.date between start_date - ${MAX_DATE_OFFSET_DAYS}
-        and end_date + ${MAX_DATE_OFFSET_DAYS}
+    where pending.athlete_id in (select id from due_athletes) and ${IS_DURING_COMPETITION}
       and (stored.walkover or array[stored.sets_a, stored.sets_b] = case when ${isMirrored}
         then array[pending.sets_b, pending.sets_a] else array[pending.sets_a, pending.sets_b] end)
       and (rating_change = 0 or winner_side is null
@@ -69,8 +92,6 @@ function selectCandidates(side: SideColumns): Sql {
 
 /** A fit is a row with one best match, whose side no other row claims. Anything else stays pending. */
 const CREATE_FITS = sql`
-  analyze pending_profile_matches;
-
   create temporary table profile_fits on commit drop as
   with ranked as (
     select *, rank() over (partition by id order by day_distance, has_same_event_name desc)
@@ -128,6 +149,7 @@ function keepFirstRatedWeek({ ratedWeek, ratingChange }: SideColumns): [string, 
 export async function fitProfileMatches(context: PublishContext): Promise<number> {
   await executeStatement(context, replacePendingRows(context));
   if (!(await hasRows(context, sql`select from pending_profile_matches`))) return 0;
+  await executeStatement(context, CREATE_DUE_ATHLETES);
   await executeStatement(context, CREATE_FITS);
   return updateChangedRows(context, {
     table: "matches",
