@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from "react";
 
-interface DeferredProps {
+export interface DeferredProps {
   /** Shown until the first render of `children` ends. */
   fallback?: ReactNode;
   children: ReactNode;

@@ -9,7 +9,7 @@ import { Button, CardsSkeleton, Text, YStack } from "@set-a-set/ui";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Deferred } from "@/components/deferred";
+import { DeferredSequence } from "@/components/deferred-sequence";
 import { ResourceView } from "@/components/resource-view";
 import { Screen } from "@/components/screen";
 import { ScreenScroll } from "@/components/screen-scroll";
@@ -66,7 +66,7 @@ export function CompareScreen(): ReactNode {
       <>
         <ComparedAthletesCard lookups={lookups} columns={columns} />
         {!isLoading && <MissingHistoriesNotice athletes={unsavedAthletes} />}
-        <Deferred fallback={GRAPH_SKELETON}>
+        <DeferredSequence fallback={GRAPH_SKELETON}>
           {histories.length > 0 ? (
             <RatingGraph histories={histories} />
           ) : (
@@ -76,7 +76,7 @@ export function CompareScreen(): ReactNode {
           {athletes.length >= MIN_COMPARED_COUNT && (
             <MeetingsSection columns={columns} rows={meetingsRows} />
           )}
-        </Deferred>
+        </DeferredSequence>
       </>
     );
   }

@@ -3,7 +3,7 @@ import { CardsSkeleton, RowsCard, Text, XStack, YStack } from "@set-a-set/ui";
 import type { ReactNode, RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Deferred } from "@/components/deferred";
+import { DeferredSequence } from "@/components/deferred-sequence";
 import { MissingAthleteRow } from "@/components/missing-athlete-row";
 import { RemoveAthleteButton } from "@/components/remove-athlete-button";
 import type { ScreenScrollHandle } from "@/components/screen-scroll";
@@ -62,7 +62,7 @@ export function OpponentList({ me, scrollView }: OpponentListProps): ReactNode {
         </Text>
         <EventLevelChip />
       </XStack>
-      <Deferred fallback={<CardsSkeleton heights={[CARD_HEIGHT]} />}>
+      <DeferredSequence fallback={<CardsSkeleton heights={[CARD_HEIGHT]} />}>
         {lookups.map((lookup) => (
           <View
             key={lookup.id}
@@ -73,7 +73,7 @@ export function OpponentList({ me, scrollView }: OpponentListProps): ReactNode {
             {renderCard(lookup)}
           </View>
         ))}
-      </Deferred>
+      </DeferredSequence>
       {lookups.length === MAX_GROUP_OPPONENT_COUNT && (
         <Text variant="caption" muted>
           {t("full", { limit: MAX_GROUP_OPPONENT_COUNT })}

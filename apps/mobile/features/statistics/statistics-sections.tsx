@@ -9,7 +9,7 @@ import { EmptyState } from "@set-a-set/ui";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Deferred } from "@/components/deferred";
+import { DeferredSequence } from "@/components/deferred-sequence";
 import { MedalsSection } from "./medals-section";
 import { BestWinsSection, RivalsSection } from "./opponent-sections";
 import { StatisticBars } from "./statistic-bars";
@@ -45,7 +45,7 @@ export const StatisticsSections = memo(function StatisticsSections({
   return (
     <>
       <WinRateCard scope={scope} />
-      <Deferred>
+      <DeferredSequence>
         <MedalsSection scope={scope} />
         <StatisticBars
           scope={scope}
@@ -67,7 +67,7 @@ export const StatisticsSections = memo(function StatisticsSections({
         <StreaksSection scope={scope} />
         <BestWinsSection scope={scope} />
         <RivalsSection scope={scope} />
-      </Deferred>
+      </DeferredSequence>
     </>
   );
 });
