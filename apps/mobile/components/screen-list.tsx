@@ -2,7 +2,6 @@ import { Column } from "@set-a-set/ui";
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
 import { BatchedList } from "./batched-list";
-import { PauseWhenCovered } from "./pause-when-covered";
 import { useScreenScrollProps } from "./use-screen-scroll-props";
 
 interface ScreenListProps<Item> extends Pick<
@@ -25,23 +24,21 @@ export function ScreenList<Item>({
   ...props
 }: ScreenListProps<Item>): ReactNode {
   return (
-    <PauseWhenCovered>
-      <BatchedList
-        {...useScreenScrollProps()}
-        // Rows are replaced when a filter changes, so there is no row to keep in view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReachedThreshold={1.5}
-        renderItem={({ item }) => <Column>{renderItem(item)}</Column>}
-        ListHeaderComponent={
-          header ? (
-            <Column paddingHorizontal="$4" paddingVertical="$2" gap="$3">
-              {header}
-            </Column>
-          ) : null
-        }
-        ListFooterComponent={<Column>{footer}</Column>}
-        {...props}
-      />
-    </PauseWhenCovered>
+    <BatchedList
+      {...useScreenScrollProps()}
+      // Rows are replaced when a filter changes, so there is no row to keep in view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={1.5}
+      renderItem={({ item }) => <Column>{renderItem(item)}</Column>}
+      ListHeaderComponent={
+        header ? (
+          <Column paddingHorizontal="$4" paddingVertical="$2" gap="$3">
+            {header}
+          </Column>
+        ) : null
+      }
+      ListFooterComponent={<Column>{footer}</Column>}
+      {...props}
+    />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OfflineBanner } from "./offline-banner";
-import { PageHead } from "./page-head";
+import { PageTitle } from "./page-title";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { WriteFailureBanner } from "./write-failure-banner";
 
@@ -27,7 +27,7 @@ export function Screen({ title, pageTitle = title, actions, children }: ScreenPr
         paddingLeft={insets.left}
         paddingRight={insets.right}
       >
-        <PageHead title={pageTitle} />
+        <PageTitle title={pageTitle} />
         <Column>
           <ScreenHeader title={title} actions={actions} />
         </Column>

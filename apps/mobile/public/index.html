@@ -46,6 +46,12 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: calc(50% - 40px);
+        border-radius: 18px;
+        background: url("/icon-192.png") center / contain;
+      }
       a {
         text-decoration: none;
       }
@@ -73,6 +79,7 @@
   </head>
   <body>
     <noscript>Ative o JavaScript para usar o Set a Set.</noscript>
+    <div id="splash"></div>
     <div id="root"></div>
   </body>
 </html>

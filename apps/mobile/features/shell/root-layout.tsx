@@ -1,6 +1,5 @@
 import { ToastHost } from "@set-a-set/ui";
 import { Stack } from "expo-router";
-import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { GraphPreloader } from "@/features/rating-graph/lazy-graph-card";
@@ -9,8 +8,11 @@ import { LanguageProvider } from "@/lib/language/language-provider";
 import { usePrefs } from "@/lib/records";
 import { ThemeProvider } from "@/lib/theme/theme-provider";
 import { useFontsReady } from "@/lib/theme/use-fonts-ready";
+import { STACK_PRESENTATION } from "./covered-screens";
 import { ScreenCrash } from "./crash-screen";
+import { DocumentHead } from "./document-head";
 import { GestureRoot } from "./gesture-root";
+import { hideSplashScreen } from "./hide-splash-screen";
 import { registerServiceWorker } from "./register-service-worker";
 import { renderScreenLayout } from "./screen-layout";
 import { ScreenTransitionProvider } from "./screen-transition";
@@ -23,9 +25,10 @@ function RootStack(): ReactNode {
   }, []);
   return (
     <>
+      <DocumentHead />
       <ScreenTransitionProvider>
         <Stack
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
           screenLayout={renderScreenLayout}
           unstable_screenErrorBoundary={ScreenCrash}
         />

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+/** Only a web page has a document head. */
+export function DocumentHead(): ReactNode {
+  return null;
+}
