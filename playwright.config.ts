@@ -31,6 +31,8 @@ export default defineConfig({
     isMobile: true,
     locale: "en-US",
     timezoneId: "America/Sao_Paulo",
+    // Installing the worker takes a second a flow, and hides requests from `page.route`.
+    serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
   },

@@ -70,6 +70,8 @@ const test = base.extend<{ installation: Awaited<ReturnType<typeof createInstall
   },
 });
 
+test.use({ serviceWorkers: "allow" });
+
 test("a copy of dist/ migrates, imports and serves the result to the web app", async ({
   installation,
   page,

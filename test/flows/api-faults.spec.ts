@@ -8,7 +8,6 @@ const WIN_RATE = "81.8 %";
 const REQUEST_TIMEOUT_MS = 10_000;
 const FAULTS = ["slow", "unreachable", "server-error", "login-page"] as const;
 
-test.use({ serviceWorkers: "block" });
 test.beforeEach(({ page }) => page.clock.install());
 
 for (const fault of FAULTS) {

@@ -5,8 +5,6 @@ import { openWithRecords } from "./support/user-records";
 
 const { twelveMatches: athlete, frequentOpponent: opponent } = NAMED_ATHLETES;
 
-test.use({ serviceWorkers: "block" });
-
 const SQUAD = [
   { id: "920001", name: "Abel Tucano", gender: "M", category: "F", rating: 1580, change: -15 },
   { id: "920002", name: "Bento Sabiá", gender: "M", category: "F", rating: 1540, change: 60 },

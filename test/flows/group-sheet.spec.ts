@@ -48,86 +48,88 @@ async function expectSheetOfStrangers(page: Page) {
   ).toBeVisible();
 }
 
-test("tournament day: an athlete studies three strangers with the server stopped", async ({
-  page,
-  backend,
-}) => {
-  await backend.importCsv(STRANGERS_CSV, STRANGER_MATCHES_CSV);
+test.describe("once the app is installed", () => {
+  test.use({ serviceWorkers: "allow" });
 
-  await test.step("at home, mark me and save a division", async () => {
-    await page.goto("/divisions?gender=F&category=C&state=ES");
-    await page.getByRole("button", { name: "Save for offline" }).tap();
-    await expect(page.getByText("Saved for offline").first()).toBeVisible();
-    await page.getByRole("link", { name: me.name }).tap();
-    await page.getByRole("button", { name: "This is me" }).tap();
-    await Promise.all([waitForSavedCopies(page, "directory"), waitForInstalledApp(page)]);
-  });
+  test("tournament day: an athlete studies three strangers with the server stopped", async ({
+    page,
+    backend,
+  }) => {
+    await backend.importCsv(STRANGERS_CSV, STRANGER_MATCHES_CSV);
 
-  await test.step("start cold, and reach a sheet of three in four taps", async () => {
-    await backend.stop();
-    page = await restartApp(page);
-    await page.getByRole("link", { name: "Group sheet" }).tap();
-    await pickAthlete(page, "Add an opponent", "conceic xav", "Conceição Araújo Xavantes");
-    await pickAthlete(page, "Add an opponent", "ursu pira", "Úrsula Piraquê");
-    await pickAthlete(page, "Add an opponent", "itau ines", "Inês Guaraná Itaúna");
-    await expectSheetOfStrangers(page);
-  });
+    await test.step("at home, mark me and save a division", async () => {
+      await page.goto("/divisions?gender=F&category=C&state=ES");
+      await page.getByRole("button", { name: "Save for offline" }).tap();
+      await expect(page.getByText("Saved for offline").first()).toBeVisible();
+      await page.getByRole("link", { name: me.name }).tap();
+      await page.getByRole("button", { name: "This is me" }).tap();
+      await Promise.all([waitForSavedCopies(page, "directory"), waitForInstalledApp(page)]);
+    });
 
-  await test.step("write a note, restart and find it all there", async () => {
-    await getCard(page, "Inês").getByRole("textbox").fill("Saque longo no backhand");
-    page = await restartApp(page);
-    await page.getByRole("link", { name: "Group sheet" }).tap();
-    await expectSheetOfStrangers(page);
-    await expect(getCard(page, "Inês").getByRole("textbox")).toHaveValue("Saque longo no backhand");
+    await test.step("start cold, and reach a sheet of three in four taps", async () => {
+      await backend.stop();
+      page = await restartApp(page);
+      await page.getByRole("link", { name: "Group sheet" }).tap();
+      await pickAthlete(page, "Add an opponent", "conceic xav", "Conceição Araújo Xavantes");
+      await pickAthlete(page, "Add an opponent", "ursu pira", "Úrsula Piraquê");
+      await pickAthlete(page, "Add an opponent", "itau ines", "Inês Guaraná Itaúna");
+      await expectSheetOfStrangers(page);
+    });
+
+    await test.step("write a note, restart and find it all there", async () => {
+      await getCard(page, "Inês").getByRole("textbox").fill("Saque longo no backhand");
+      page = await restartApp(page);
+      await page.getByRole("link", { name: "Group sheet" }).tap();
+      await expectSheetOfStrangers(page);
+      await expect(getCard(page, "Inês").getByRole("textbox")).toHaveValue(
+        "Saque longo no backhand",
+      );
+    });
   });
 });
 
-test.describe("online", () => {
-  test.use({ serviceWorkers: "block" });
+test("the sheet first asks who I am", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("link", { name: "Group sheet" }).tap();
+  await pickAthlete(page, "Your name", "iolanda quar", me.name);
+  await pickAthlete(page, "Add an opponent", "zuleica tup", rival.name);
+  await expect(page.getByRole("link", { name: "Your meetings" })).toContainText("5–2");
+});
 
-  test("the sheet first asks who I am", async ({ page }) => {
-    await page.goto("/");
-    await page.getByRole("link", { name: "Group sheet" }).tap();
-    await pickAthlete(page, "Your name", "iolanda quar", me.name);
-    await pickAthlete(page, "Add an opponent", "zuleica tup", rival.name);
-    await expect(page.getByRole("link", { name: "Your meetings" })).toContainText("5–2");
-  });
+test("head-to-head shows the points of the sheet's event weight", async ({ page }) => {
+  await openWithRecords(page, "/group-sheet", { me, opponents: [rival] });
+  await page.getByRole("button", { name: "Event weight" }).tap();
+  await page.getByRole("radio", { name: "Brasileirão ×18" }).tap();
+  await expectEstimates(page, rival.name, ["63 %", "+126", "−216"]);
 
-  test("head-to-head shows the points of the sheet's event weight", async ({ page }) => {
-    await openWithRecords(page, "/group-sheet", { me, opponents: [rival] });
-    await page.getByRole("button", { name: "Event weight" }).tap();
-    await page.getByRole("radio", { name: "Brasileirão ×18" }).tap();
-    await expectEstimates(page, rival.name, ["63 %", "+126", "−216"]);
+  await page.getByRole("link", { name: "Your meetings" }).tap();
+  await expect(page.getByRole("heading", { name: "Head-to-head" })).toBeVisible();
+  await expect(page.getByRole("img", { name: "With a win: +126" })).toBeVisible();
+});
 
-    await page.getByRole("link", { name: "Your meetings" }).tap();
-    await expect(page.getByRole("heading", { name: "Head-to-head" })).toBeVisible();
-    await expect(page.getByRole("img", { name: "With a win: +126" })).toBeVisible();
-  });
+test("a row of the summary scrolls to the opponent's card", async ({ page }) => {
+  await openWithRecords(page, "/group-sheet", { me, opponents: [rival, otherRival] });
+  await page.getByRole("button", { name: "Odete Uchôa, rating 1158" }).tap();
+  await expect(page.getByRole("heading", { name: otherRival.name })).toBeInViewport();
+});
 
-  test("a row of the summary scrolls to the opponent's card", async ({ page }) => {
-    await openWithRecords(page, "/group-sheet", { me, opponents: [rival, otherRival] });
-    await page.getByRole("button", { name: "Odete Uchôa, rating 1158" }).tap();
-    await expect(page.getByRole("heading", { name: otherRival.name })).toBeInViewport();
-  });
+test("a sheet of five takes another opponent only after a removal", async ({ page, backend }) => {
+  const { athletes } = await backend.getJson("/ranking?gender=M&limit=4");
+  await openWithRecords(page, "/group-sheet", { me, opponents: [rival, ...athletes] });
+  const field = page.getByRole("textbox", { name: "Add an opponent" });
+  await expect(getCard(page, rival.name)).toBeVisible();
+  await expect(field).toBeHidden();
 
-  test("a sheet of five takes another opponent only after a removal", async ({ page, backend }) => {
-    const { athletes } = await backend.getJson("/ranking?gender=M&limit=4");
-    await openWithRecords(page, "/group-sheet", { me, opponents: [rival, ...athletes] });
-    const field = page.getByRole("textbox", { name: "Add an opponent" });
-    await expect(getCard(page, rival.name)).toBeVisible();
-    await expect(field).toBeHidden();
+  await page.getByRole("button", { name: `Remove ${rival.name}` }).tap();
+  await expect(field).toBeVisible();
+});
 
-    await page.getByRole("button", { name: `Remove ${rival.name}` }).tap();
-    await expect(field).toBeVisible();
-  });
+test("New group empties the sheet, and can be undone", async ({ page }) => {
+  await openWithRecords(page, "/group-sheet", { me, opponents: [rival] });
+  await page.getByRole("button", { name: "New group" }).tap();
+  await expect(page.getByRole("textbox", { name: "Add an opponent" })).toBeFocused();
+  await expect(getCard(page, rival.name)).toBeHidden();
 
-  test("New group empties the sheet, and can be undone", async ({ page }) => {
-    await openWithRecords(page, "/group-sheet", { me, opponents: [rival] });
-    await page.getByRole("button", { name: "New group" }).tap();
-    await expect(page.getByRole("textbox", { name: "Add an opponent" })).toBeFocused();
-    await expect(getCard(page, rival.name)).toBeHidden();
-
-    await page.getByRole("button", { name: "Bring back the last group" }).tap();
-    await expect(getCard(page, rival.name)).toBeVisible();
-  });
+  await page.getByRole("button", { name: "Bring back the last group" }).tap();
+  await expect(getCard(page, rival.name)).toBeVisible();
 });

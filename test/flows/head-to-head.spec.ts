@@ -50,16 +50,12 @@ test("both ratings are on one graph", async ({ page }) => {
   );
 });
 
-test.describe("without a service worker", () => {
-  test.use({ serviceWorkers: "block" });
+test("the opponent's history alone gives the total from the athlete's side", async ({ page }) => {
+  await page.route(`**/api/athletes/${twelveMatches.id}/history`, (route) => route.abort());
 
-  test("the opponent's history alone gives the total from the athlete's side", async ({ page }) => {
-    await page.route(`**/api/athletes/${twelveMatches.id}/history`, (route) => route.abort());
+  await page.goto(`${PICKER_PATH}?opponent=${frequentOpponent.id}`);
 
-    await page.goto(`${PICKER_PATH}?opponent=${frequentOpponent.id}`);
-
-    await expect(page.getByText("5–2", { exact: true })).toBeVisible();
-  });
+  await expect(page.getByText("5–2", { exact: true })).toBeVisible();
 });
 
 test("an unknown opponent is not available", async ({ page }) => {

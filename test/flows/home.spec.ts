@@ -43,16 +43,23 @@ test("the 51st follow is refused with a toast", async ({ page, backend }) => {
   await expect(getButton(page, "Unfollow")).toBeHidden();
 });
 
-test("a card keeps its name after Clear cache with no connection", async ({ page, setOffline }) => {
-  await openWithRecords(page, "/", { follows: [athlete] });
-  await Promise.all([waitForSavedCopies(page, "directory"), waitForInstalledApp(page)]);
-  await setOffline(true);
-  await getButton(page, "Settings").click();
-  await page.getByRole("button", { name: "Clear cache" }).click();
-  await expect(page.getByText("Cache cleared").first()).toBeVisible();
+test.describe("once the app is installed", () => {
+  test.use({ serviceWorkers: "allow" });
 
-  page = await restartApp(page);
-  await expect(getCard(page)).toContainText("Not available offline");
+  test("a card keeps its name after Clear cache with no connection", async ({
+    page,
+    setOffline,
+  }) => {
+    await openWithRecords(page, "/", { follows: [athlete] });
+    await Promise.all([waitForSavedCopies(page, "directory"), waitForInstalledApp(page)]);
+    await setOffline(true);
+    await getButton(page, "Settings").click();
+    await page.getByRole("button", { name: "Clear cache" }).click();
+    await expect(page.getByText("Cache cleared").first()).toBeVisible();
+
+    page = await restartApp(page);
+    await expect(getCard(page)).toContainText("Not available offline");
+  });
 });
 
 test("a follow who becomes inactive shows the label instead of a change", async ({

@@ -7,8 +7,6 @@ import { openWithRecords } from "./support/user-records";
 const { twelveMatches: athlete, frequentOpponent: opponent } = NAMED_ATHLETES;
 const PROFILE_PATH = `/athletes/${opponent.id}`;
 
-test.use({ serviceWorkers: "block" });
-
 const getNoteField = (page: Page) => page.getByRole("textbox", { name: "Note on" });
 
 test("acceptance 12: a note survives a restart, and clearing it removes it", async ({ page }) => {

@@ -9,6 +9,8 @@ const VIEWED_WIN_RATE = "81.8 %";
 const BANNER = /Offline – showing data saved on /;
 const MONTH_MS = 31 * 24 * 60 * 60 * 1000;
 
+test.use({ serviceWorkers: "allow" });
+
 async function viewProfileOnline(page: Page) {
   await page.goto(VIEWED_PATH);
   await waitForSavedCopies(page, `history:${viewed.id}`, "directory");

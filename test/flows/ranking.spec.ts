@@ -10,9 +10,6 @@ import {
 } from "./support/lists";
 import { openWithRecords } from "./support/user-records";
 
-// `page.route` does not see the requests of a page that a service worker controls.
-test.use({ serviceWorkers: "block" });
-
 /** Leaves the directory's download pending, so that lists come from the API. */
 function holdDirectory(page: Page) {
   return page.route("**/api/directory", () => undefined);

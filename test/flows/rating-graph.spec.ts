@@ -120,38 +120,34 @@ test("the season picker shows all seasons, a single dot or the empty message", a
   await expect(page.getByText("No rating history this season")).toBeVisible();
 });
 
-test.describe("without a service worker", () => {
-  test.use({ serviceWorkers: "block" });
+test("a first graph is drawn after the connection is lost", async ({ page, setOffline }) => {
+  const chunkDownload = page.waitForEvent("requestfinished", (request) =>
+    request.url().includes("graph-card"),
+  );
+  await page.goto(`/athletes/${threeSeasons.id}/matches`);
+  await chunkDownload;
+  await setOffline(true);
 
-  test("a first graph is drawn after the connection is lost", async ({ page, setOffline }) => {
-    const chunkDownload = page.waitForEvent("requestfinished", (request) =>
-      request.url().includes("graph-card"),
-    );
-    await page.goto(`/athletes/${threeSeasons.id}/matches`);
-    await chunkDownload;
-    await setOffline(true);
+  await page.getByRole("link", { name: threeSeasons.name }).tap();
 
-    await page.getByRole("link", { name: threeSeasons.name }).tap();
+  await expect(page.getByTestId("rating-graph-tooltip")).toContainText("1040");
+});
 
-    await expect(page.getByTestId("rating-graph-tooltip")).toContainText("1040");
+test("Retry loads a graph whose download failed", async ({ page }) => {
+  // The download fails until the tap, because the app also retries it by itself.
+  await page.addInitScript(() =>
+    addEventListener("click", () => sessionStorage.setItem("wasTapped", "true"), true),
+  );
+  await page.route(/graph-card/, async (route) => {
+    const wasTapped = await page.evaluate(() => sessionStorage.getItem("wasTapped"));
+    await (wasTapped ? route.continue() : route.abort());
   });
+  await page.goto(`/athletes/${threeSeasons.id}`);
+  await expect(page.getByText("Couldn't load data")).toBeVisible();
 
-  test("Retry loads a graph whose download failed", async ({ page }) => {
-    // The download fails until the tap, because the app also retries it by itself.
-    await page.addInitScript(() =>
-      addEventListener("click", () => sessionStorage.setItem("wasTapped", "true"), true),
-    );
-    await page.route(/graph-card/, async (route) => {
-      const wasTapped = await page.evaluate(() => sessionStorage.getItem("wasTapped"));
-      await (wasTapped ? route.continue() : route.abort());
-    });
-    await page.goto(`/athletes/${threeSeasons.id}`);
-    await expect(page.getByText("Couldn't load data")).toBeVisible();
+  await page.getByRole("button", { name: "Retry" }).tap();
 
-    await page.getByRole("button", { name: "Retry" }).tap();
-
-    await expect(page.getByTestId("rating-graph-tooltip")).toContainText("1040");
-  });
+  await expect(page.getByTestId("rating-graph-tooltip")).toContainText("1040");
 });
 
 test("an athlete finds out why they lost points last month", async ({ page }) => {

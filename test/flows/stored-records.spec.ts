@@ -6,8 +6,6 @@ import { NAMED_ATHLETES } from "./support/named-athletes";
 const { twelveMatches: athlete, frequentOpponent: otherAthlete } = NAMED_ATHLETES;
 const PROFILE_PATH = `/athletes/${athlete.id}`;
 
-test.use({ serviceWorkers: "block" });
-
 async function openSavedProfile(page: Page) {
   await page.goto(PROFILE_PATH);
   await waitForSavedCopies(page, `history:${athlete.id}`, "directory");

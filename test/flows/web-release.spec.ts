@@ -34,6 +34,8 @@ const test = baseTest.extend<{ deployNextRelease: () => Promise<void> }>({
   },
 });
 
+test.use({ serviceWorkers: "allow" });
+
 async function expectNextRelease(page: Page) {
   await expect(page.locator("body")).toHaveAttribute("data-release", "next");
   await expect(page.getByText("Follow athletes to see them here")).toBeVisible();

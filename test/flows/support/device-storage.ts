@@ -11,7 +11,7 @@ export async function waitForSavedCopies(page: Page, ...keys: string[]) {
     .toEqual(expect.arrayContaining(keys.map((key) => `cache:info:${key}`)));
 }
 
-/** Waits until the service worker has the app's files, so that the app can start with no network. */
+/** Waits until the app can start with no network. The test needs `serviceWorkers: "allow"`. */
 export async function waitForInstalledApp(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
