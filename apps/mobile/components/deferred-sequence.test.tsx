@@ -4,7 +4,9 @@ import { Profiler, useLayoutEffect } from "react";
 import { DeferredSequence } from "./deferred-sequence";
 
 function Child({ name, onMount }: { name: string; onMount: (name: string) => void }) {
-  useLayoutEffect(() => void onMount(name), [name, onMount]);
+  useLayoutEffect(() => {
+    onMount(name);
+  }, [name, onMount]);
   return null;
 }
 
