@@ -16,6 +16,7 @@ export interface CalendarOptions {
   firstWeek: CalendarDay;
   weekCount: number;
   size: number;
+  firstEventId: number;
 }
 
 type EventDraft = Omit<ScheduledEvent, "id"> & { idGap: number };
@@ -95,7 +96,7 @@ function draftEvent(
 /** Returns the events announced in the first `weekCount` weeks, numbered in order of announcement. */
 export function scheduleEvents(
   random: Random,
-  { firstWeek, weekCount, size }: CalendarOptions,
+  { firstWeek, weekCount, size, firstEventId }: CalendarOptions,
 ): ScheduledEvent[] {
   const drafts = Array.from({ length: weekCount + MAX_NOTICE_WEEKS }, (_, weekIndex) =>
     planWeekend(random, weekIndex, size).map((plan) =>
@@ -103,7 +104,7 @@ export function scheduleEvents(
     ),
   ).flat();
   const endDate = addCalendarDays(firstWeek, weekCount * 7);
-  let id = 0;
+  let id = firstEventId - 1;
   return drafts
     .filter((draft) => draft.announcedOn < endDate)
     .sort((left, right) => left.announcedOn.localeCompare(right.announcedOn))

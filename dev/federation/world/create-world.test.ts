@@ -42,6 +42,24 @@ describe("createWorld", () => {
     );
   });
 
+  it("starts from the given founders, and numbers other athletes above them", () => {
+    const founder = {
+      id: 500_000,
+      name: "ANA SOUZA",
+      gender: "F",
+      state: "SP",
+      clubLabel: "CLUBE AURORA - SP",
+      rating: 1420,
+    } as const;
+    const [first, ...others] = createWorld({
+      ...SMALL,
+      date: "2026-01-05",
+      founders: [founder],
+    }).athletes;
+    expect(first).toMatchObject(founder);
+    expect(Math.min(...others.map(({ id }) => id))).toBeGreaterThan(founder.id);
+  });
+
   it("keeps every earlier result on a later date", () => {
     fc.assert(
       fc.property(seeds, dates, fc.nat(200), (seed, date, dayCount) => {

@@ -1,4 +1,5 @@
 import { countDaysBetween, getWeekStart, type CalendarDay } from "@set-a-set/domain";
+import type { Founder } from "./population";
 import { publishEvent } from "./publish-event";
 import { calculateRankings } from "./rankings";
 import { simulateWeeks } from "./simulate";
@@ -13,6 +14,10 @@ export interface WorldOptions {
   firstSeason?: number;
   /** A Monday that replaces `firstSeason`. It shifts the dates, and leaves the results the same. */
   firstWeek?: CalendarDay;
+  /** Replace generated athletes, so that the world can continue an existing database. */
+  founders?: readonly Founder[];
+  /** No event has a lower number. */
+  firstEventId?: number;
 }
 
 /** Returns the made-up federation as it stands on `date`. A later date extends the same history. */
@@ -22,11 +27,17 @@ export function createWorld({
   size = 2000,
   firstSeason = 2024,
   firstWeek = getWeekStart(`${firstSeason}-01-07`),
+  founders = [],
+  firstEventId = 1,
 }: WorldOptions): World {
   if (date < firstWeek)
     throw new RangeError(`date must be ${firstWeek} or later, received ${date}`);
   const weekCount = Math.floor(countDaysBetween(firstWeek, date) / 7) + 1;
-  const { population, events } = simulateWeeks(seed, { firstWeek, weekCount, size });
+  const { population, events } = simulateWeeks(
+    seed,
+    { firstWeek, weekCount, size, firstEventId },
+    founders,
+  );
   return {
     date,
     clubs: population.clubs,

@@ -17,6 +17,16 @@ export interface Player {
   activity: number;
 }
 
+/** An athlete of the first week. */
+export type Founder = Pick<
+  WorldAthlete,
+  "id" | "name" | "gender" | "state" | "clubLabel" | "rating"
+>;
+
+/** The fields that are absent are generated. */
+type AthleteFields = Pick<Founder, "gender" | "rating"> & Partial<Founder>;
+
+const MIN_GENERATED_ID = 1000;
 const ATHLETES_PER_CLUB = 22;
 const MIN_CLUB_COUNT = 27;
 const FOUNDER_SHARE = 0.9;
@@ -47,17 +57,23 @@ export class Population {
   readonly players: Player[] = [];
   readonly #random: Random;
   readonly #size: number;
+  readonly #minGeneratedId: number;
 
-  constructor(random: Random, size: number, firstWeek: CalendarDay) {
+  constructor(random: Random, size: number, firstWeek: CalendarDay, founders: readonly Founder[]) {
     this.#random = random;
     this.#size = size;
+    this.#minGeneratedId = founders.reduce(
+      (minId, { id }) => Math.max(minId, id + 1),
+      MIN_GENERATED_ID,
+    );
     const clubCount = Math.max(MIN_CLUB_COUNT, Math.round(size / ATHLETES_PER_CLUB));
     this.clubs = generateClubs(random, clubCount);
+    for (const founder of founders) this.#addPlayer(founder, 0, firstWeek);
     const founderCount = Math.round(size * FOUNDER_SHARE);
-    for (let index = 0; index < founderCount; index++) {
+    for (let index = founders.length; index < founderCount; index++) {
       const gender = index % 5 === 1 ? "F" : "M";
       const fraction = (index + random.nextFraction()) / founderCount;
-      this.#addPlayer(gender, getFounderRating(gender, fraction), 0, firstWeek);
+      this.#addPlayer({ gender, rating: getFounderRating(gender, fraction) }, 0, firstWeek);
     }
   }
 
@@ -82,12 +98,14 @@ export class Population {
 
     const arrivalCount = countDue(this.#size * WEEKLY_ARRIVAL_RATE, weekIndex);
     for (let index = 0; index < arrivalCount; index++) {
-      this.#addPlayer(random.nextBoolean(0.2) ? "F" : "M", STARTING_RATING, weekIndex, weekStart);
+      const gender = random.nextBoolean(0.2) ? "F" : "M";
+      this.#addPlayer({ gender, rating: STARTING_RATING }, weekIndex, weekStart);
     }
   }
 
   // Oddities go by index, not by chance, so that a small world has each of them too.
-  #addPlayer(gender: Gender, rating: number, weekIndex: number, weekStart: CalendarDay): void {
+  #addPlayer(fields: AthleteFields, weekIndex: number, weekStart: CalendarDay): void {
+    const { gender, rating } = fields;
     const random = this.#random;
     const index = this.players.length;
     const club = random.pickItem(this.clubs, rating < ELITE_RATING ? 1 : ELITE_CLUB_SKEW);
@@ -96,18 +114,17 @@ export class Population {
     const age = rating < ELITE_RATING ? random.nextInteger(9, 52) : random.nextInteger(16, 36);
     const athlete: WorldAthlete = {
       // The multiplier is coprime to the modulus, so ids are distinct and unrelated to rating.
-      id: 1000 + (((index + 1) * 48_271) % 98_999),
+      id: this.#minGeneratedId + (((index + 1) * 48_271) % 98_999),
       name: this.#generateName(index, gender),
-      gender,
       state: club.state,
       clubLabel: index % 60 === 25 ? "" : generateClubLabel(random, club),
       birthYear: getSeason(weekStart) - age,
-      rating,
       category,
       listed,
       listedFrom: listed ? weekStart : null,
       departedOn: null,
       ratings: [{ weekStart, rating, category }],
+      ...fields,
     };
     const neverPlays = index % 50 === 33;
     this.players.push({

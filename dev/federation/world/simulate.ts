@@ -2,7 +2,7 @@ import { addCalendarDays, EVENT_WEIGHTS, type CalendarDay } from "@set-a-set/dom
 import { Random } from "../generators/random";
 import { scheduleEvents, type CalendarOptions, type ScheduledEvent } from "./calendar";
 import { playCategory, type SimulatedCategory } from "./play-category";
-import { Population } from "./population";
+import { Population, type Founder } from "./population";
 import { rateMatch, updateRatingLists } from "./rate-matches";
 
 export interface SimulatedEvent extends ScheduledEvent {
@@ -20,10 +20,14 @@ export interface Simulation {
  * Plays whole weeks in order. No week's random values depend on `weekCount`, so a larger count
  * extends the same history.
  */
-export function simulateWeeks(seed: number, options: CalendarOptions): Simulation {
+export function simulateWeeks(
+  seed: number,
+  options: CalendarOptions,
+  founders: readonly Founder[],
+): Simulation {
   const { firstWeek, weekCount, size } = options;
   const random = new Random(seed, "seasons");
-  const population = new Population(random, size, firstWeek);
+  const population = new Population(random, size, firstWeek, founders);
   const events = scheduleEvents(new Random(seed, "calendar"), options).map(
     (event): SimulatedEvent => ({ ...event, categories: [], ratedOn: null }),
   );
