@@ -1,14 +1,7 @@
-import {
-  Chip,
-  ChipGroup,
-  Sheet,
-  View,
-  type OptionValue,
-  type SingleChoiceProps,
-} from "@set-a-set/ui";
+import { Chip, ChipGroup, View, type OptionValue, type SingleChoiceProps } from "@set-a-set/ui";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { ScreenSheet } from "./screen-sheet";
 
 /** A chip that opens its options in a sheet. While `value` is undefined it reads `label`. */
 export function SelectChip<Value extends OptionValue | undefined>({
@@ -17,7 +10,6 @@ export function SelectChip<Value extends OptionValue | undefined>({
   value,
   onChange,
 }: SingleChoiceProps<Value>): ReactNode {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selected =
     value === undefined ? undefined : options.find((option) => option.value === value);
@@ -40,11 +32,11 @@ export function SelectChip<Value extends OptionValue | undefined>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={label} closeLabel={t("actions.close")} onClose={() => setIsOpen(false)}>
+        <ScreenSheet title={label} onClose={() => setIsOpen(false)}>
           <View paddingHorizontal="$4" paddingBottom="$6">
             <ChipGroup label={label} options={options} value={value} onChange={handleChange} />
           </View>
-        </Sheet>
+        </ScreenSheet>
       )}
     </>
   );

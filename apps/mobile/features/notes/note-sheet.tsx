@@ -1,7 +1,8 @@
-import { Button, Sheet, Text, XStack, YStack } from "@set-a-set/ui";
+import { Button, Text, XStack, YStack } from "@set-a-set/ui";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScreenSheet } from "@/components/screen-sheet";
 import { useDisplayName } from "@/lib/athletes/use-display-name";
 import { useRecordActions, type NamedAthlete } from "@/lib/records";
 import { NoteEditor } from "./note-editor";
@@ -23,7 +24,7 @@ export function NoteSheet({ athlete, onClose }: NoteSheetProps): ReactNode {
   }
 
   return (
-    <Sheet title={name} closeLabel={t("common:actions.close")} onClose={onClose}>
+    <ScreenSheet title={name} onClose={onClose}>
       <YStack gap="$3" padding="$4" paddingTop={0}>
         <NoteEditor athlete={athlete} />
         {isConfirmingDelete ? (
@@ -49,6 +50,6 @@ export function NoteSheet({ athlete, onClose }: NoteSheetProps): ReactNode {
           </XStack>
         )}
       </YStack>
-    </Sheet>
+    </ScreenSheet>
   );
 }

@@ -12,19 +12,11 @@ export interface SheetProps {
   title: string;
   closeLabel: string;
   onClose: () => void;
-  /** Takes the whole height, so that a search field stays still while its results change. */
-  isFullHeight?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet on a phone and a centred dialog on a wide screen. It is open while mounted. */
-export function Sheet({
-  title,
-  closeLabel,
-  onClose,
-  isFullHeight,
-  children,
-}: SheetProps): ReactNode {
+export function Sheet({ title, closeLabel, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width > MAX_COLUMN_WIDTH;
   const bottomRadius = isWide ? "$4" : 0;
@@ -55,7 +47,6 @@ export function Sheet({
             maxWidth={isWide ? 480 : undefined}
             alignSelf="center"
             flexShrink={1}
-            flexGrow={isFullHeight ? 1 : 0}
             marginTop={insets.top + 32}
             marginBottom={isWide ? "$8" : 0}
             paddingBottom={insets.bottom}
