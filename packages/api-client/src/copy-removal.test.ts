@@ -91,6 +91,16 @@ describe("clearing the cache", () => {
     expect([...device.storage.values]).toEqual([["user:note:1", "kept"]]);
   });
 
+  test("downloads the directory again when the screen closes", async () => {
+    const device = await createUsedDevice();
+    await device.openScreen(useRanking);
+    await waitForDownloads();
+    await runAction((await device.openScreen(useSettings)).result.clearCache);
+    await device.closeScreen();
+    await waitForDownloads();
+    expect(await device.listSavedKeys()).toContain("directory");
+  });
+
   test("updates the reported usage", async () => {
     const settings = await (await createUsedDevice()).openScreen(useSettings);
     expect(settings.result.usage.histories.count).toBe(1);

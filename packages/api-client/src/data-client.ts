@@ -2,7 +2,7 @@ import type { Directory, LatestSync } from "@set-a-set/domain";
 import { QueryClient } from "@tanstack/react-query";
 import { removeNotFoundCopies, removeOutdatedCopies } from "./copy-removal";
 import { LocalDirectory } from "./directory/local-directory";
-import { AthleteWeekReader } from "./histories/athlete-week-reader";
+import { AthleteWeekReader, derivedWeeksCopy } from "./histories/athlete-week-reader";
 import { HistoryDownloader } from "./histories/history-downloader";
 import { ApiRequester, type ApiRequesterOptions } from "./http/api-requester";
 import { createConnectivityStore } from "./http/connectivity";
@@ -23,7 +23,8 @@ export interface DataClientOptions extends ApiRequesterOptions {
 }
 
 const MEMORY_RETENTION_MS = 10 * 60 * 1000;
-const PRIORITY = { viewed: 0, downloading: 1, directory: 2, pinned: 3 };
+const PRIORITY = { viewed: 0, downloading: 1, essential: 2, pinned: 3 };
+const ESSENTIAL_KEYS = [directoryPayloadQuery.key, latestSyncQuery.key, derivedWeeksCopy.key];
 
 function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -102,7 +103,7 @@ export class DataClient {
   private getEvictionPriority(key: string): number {
     const athleteId = getHistoryAthleteId(key);
     if (athleteId !== undefined && this.synchronizer.isPinned(athleteId)) return PRIORITY.pinned;
-    if (key === directoryPayloadQuery.key || key === latestSyncQuery.key) return PRIORITY.directory;
+    if (ESSENTIAL_KEYS.includes(key)) return PRIORITY.essential;
     return this.histories.isDownloading(key) ? PRIORITY.downloading : PRIORITY.viewed;
   }
 

@@ -25,7 +25,7 @@ export interface SynchronizerOptions {
 
 /**
  * Polls `/sync/latest`, which tells both whether the API is reachable and whether its data has
- * changed. Each response refreshes the stale open queries, the directory and the pinned histories.
+ * changed. Each response refreshes the stale open queries, the pinned histories and the directory.
  */
 export class Synchronizer {
   private readonly observer: QueryObserver<QueryEntry<LatestSync | null>>;
@@ -128,8 +128,9 @@ export class Synchronizer {
     const isReachable = this.checkedAt !== undefined && !connectivity.getState().isOffline;
     if (!this.areDownloadsEnabled || !isReachable || this.downloadQueue.pendingCount > 0) return;
     void this.downloadQueue(async () => {
-      await directory.updateDirectory();
+      // Lists ask the API while they wait for the directory; Home's digest has only the histories.
       await histories.saveHistories([...this.pinnedAthleteIds]);
+      await directory.updateDirectory();
     });
   }
 }

@@ -76,6 +76,11 @@ export class TestDevice {
     return screen;
   }
 
+  /** Closes the screen that was opened last. */
+  closeScreen() {
+    return runAction(() => this.screens.pop()?.unmount());
+  }
+
   async setAirplaneMode(isEnabled: boolean) {
     this.api.setFault(isEnabled ? "network failure" : undefined);
     await runAction(() => this.client.synchronizer.setDeviceOnline(!isEnabled));

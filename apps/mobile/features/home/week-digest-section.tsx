@@ -1,4 +1,4 @@
-import { useAthleteWeeks } from "@set-a-set/api-client";
+import { useAthleteWeeks, useSavedDataNotice } from "@set-a-set/api-client";
 import { summarizeWeek, type WeekDigest } from "@set-a-set/domain";
 import { CardsSkeleton, RowsCard, Section, Text } from "@set-a-set/ui";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
@@ -72,9 +72,12 @@ function DigestCard({ digest }: { digest: WeekDigest }): ReactNode {
 
 export function WeekDigestSection(): ReactNode {
   const { t } = useTranslation("home", { keyPrefix: "digest" });
-  const follows = useFollows();
+  // A follow with no name is a hidden athlete, who has no history.
+  const follows = useFollows().filter(({ name }) => name !== null);
   const weeks = useAthleteWeeks(follows.map(({ athleteId }) => athleteId));
-  if (!weeks) return <Section title={t("title")}>{SKELETON}</Section>;
+  const { isOffline } = useSavedDataNotice();
+  const awaitsDownloads = weeks?.length === 0 && follows.length > 0 && !isOffline;
+  if (!weeks || awaitsDownloads) return <Section title={t("title")}>{SKELETON}</Section>;
 
   const digest = summarizeWeek(weeks);
   if (!digest) return null;

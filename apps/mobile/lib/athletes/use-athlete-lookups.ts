@@ -9,7 +9,7 @@ export type AthleteLookup = Resource<AthleteRow> & { id: string };
  */
 export function useAthleteLookups(athleteIds: readonly string[]): AthleteLookup[] {
   const { status, data: rows, refresh } = useAthletes(athleteIds);
-  const needsHistories = status !== "ready" && status !== "restoring";
+  const needsHistories = status === "offline" || status === "failed";
   const histories = useAthleteHistories(needsHistories ? athleteIds : []);
 
   return athleteIds.map((id, index) => {

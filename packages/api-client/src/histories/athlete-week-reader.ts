@@ -21,7 +21,7 @@ export interface DerivedWeek extends CopyStamp {
 }
 
 // The key of a list, because lists are removed when an athlete is hidden.
-const derivedWeeksCopy: CopyDefinition<DerivedWeek[]> = {
+export const derivedWeeksCopy: CopyDefinition<DerivedWeek[]> = {
   key: `${LIST_KEY_PREFIX}athlete-weeks`,
   schema: createListSchema(
     v.object({ ...copyStampSchema.entries, writeId: v.string(), week: athleteWeekSchema }),
@@ -71,7 +71,12 @@ export class AthleteWeekReader {
   }
 
   private saveWeeks(data: DerivedWeek[]): void {
-    const stamp = { savedAt: this.now(), dataVersion: null };
+    // A new directory removes the copy unless every week has that directory's version.
+    const [dataVersion = null, ...otherVersions] = new Set(data.map((week) => week.dataVersion));
+    const stamp = {
+      savedAt: this.now(),
+      dataVersion: otherVersions.length === 0 ? dataVersion : null,
+    };
     void this.persister.saveCopy(derivedWeeksCopy, { kind: "found", data, ...stamp });
   }
 }

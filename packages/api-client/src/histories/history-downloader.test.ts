@@ -19,6 +19,13 @@ describe("pinned athletes", () => {
     expect(await device.listSavedKeys()).toContain("history:1");
   });
 
+  test("do not wait for the directory", async () => {
+    const device = new TestDevice();
+    device.api.setFault("timeout", "/directory");
+    await openHomeWithPins(device, ["1"]);
+    expect(await device.listSavedKeys()).toContain("history:1");
+  });
+
   test("are saved as soon as they are pinned", async () => {
     const device = new TestDevice();
     await openHomeWithPins(device, []);
@@ -77,13 +84,6 @@ describe("a screen that shows many pinned histories", () => {
     device.api.latencyMs = 1000;
     await advanceTime(6 * 60 * 1000);
     expect(device.api.countRequests("/history")).toBe(athleteIds.length);
-  });
-
-  test("refreshes six at a time", async () => {
-    const { device, screen } = await openHome();
-    device.api.latencyMs = 1000;
-    await runAction(screen.pullToRefresh);
-    expect(device.api.countRequests("/history")).toBe(6);
   });
 
   test("ends pull to refresh within 10 s when the API does not respond", async () => {

@@ -1,5 +1,11 @@
 import { expect, test, vi } from "vitest";
-import { useAthleteHistory, useAthleteWeeks, useClearCache, useLatestSync } from "..";
+import {
+  MAX_CACHE_SIZE,
+  useAthleteHistory,
+  useAthleteWeeks,
+  useClearCache,
+  useLatestSync,
+} from "..";
 import {
   advanceTime,
   HOUR_MS,
@@ -8,6 +14,9 @@ import {
   TestDevice,
   waitForDownloads,
 } from "../../test/test-device";
+
+// React Native defines `window`, and use-debounce does nothing without it.
+vi.stubGlobal("window", globalThis);
 
 const FOLLOWED_IDS = ["3", "4"];
 const waitForNextPoll = () => advanceTime(6 * 60 * 1000).then(waitForDownloads);
@@ -52,6 +61,36 @@ test("reads no history after a restart", async () => {
   const listHistoryReads = trackHistoryReads(device);
   await openHome(device);
   expect(listHistoryReads()).toEqual([]);
+});
+
+test("reads no history after a restart that follows an import", async () => {
+  const device = await createUsedDevice();
+  device.api.renameAthlete("3", "João Pedro Silva");
+  await waitForNextPoll();
+  await device.restartApp();
+  const listHistoryReads = trackHistoryReads(device);
+  await openHome(device);
+  expect(listHistoryReads()).toEqual([]);
+});
+
+test("saves the weeks only at the ends of a burst of downloads", async () => {
+  const device = new TestDevice();
+  device.api.latencyMs = 150;
+  const writeValue = vi.spyOn(device.client.cacheStore, "writeValue");
+  await openHome(
+    device,
+    Array.from({ length: 20 }, (_, index) => String(index + 1)),
+  );
+  const writes = writeValue.mock.calls.filter(([key]) => key === "list:athlete-weeks");
+  expect(writes.length).toBeOneOf([1, 2]);
+});
+
+test("keeps the saved weeks when viewed copies fill the cache", async () => {
+  const device = await createUsedDevice();
+  for (const key of ["first", "second"]) {
+    await device.client.cacheStore.writeValue(key, "x".repeat(MAX_CACHE_SIZE / 2), null);
+  }
+  expect(await device.listSavedKeys()).toContain("list:athlete-weeks");
 });
 
 test("reads only the history of an added athlete", async () => {

@@ -1,6 +1,7 @@
 import type { AthleteWeek } from "@set-a-set/domain";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { useDebounce } from "use-debounce";
 import type { DerivedWeek, HistoryVersion } from "../histories/athlete-week-reader";
 import { getHistoryAthleteId } from "../queries/definitions";
 import type { CacheEntryInfo } from "../storage/cache-layout";
@@ -8,6 +9,9 @@ import { useDataClient } from "./client-context";
 import { useScopeParts, type QueryPart } from "./saved-data-scope";
 import { useCacheEntries } from "./use-cache-entries";
 import { useDataVersion } from "./use-data-version";
+
+/** Lets a burst of history downloads end in one update. */
+const UPDATE_DEBOUNCE_MS = 400;
 
 function listHistoryVersions(
   entries: readonly CacheEntryInfo[],
@@ -33,7 +37,7 @@ function listOutdatedParts(derivedWeeks: DerivedWeek[], dataVersion: string | nu
  */
 export function useAthleteWeeks(athleteIds: readonly string[]): AthleteWeek[] | undefined {
   const { athleteWeeks } = useDataClient();
-  const entries = useCacheEntries();
+  const [entries] = useDebounce(useCacheEntries(), UPDATE_DEBOUNCE_MS, { leading: true });
   const versions = entries && listHistoryVersions(entries, athleteIds);
   const { data: derivedWeeks, isError } = useQuery({
     queryKey: ["athlete-weeks", versions],

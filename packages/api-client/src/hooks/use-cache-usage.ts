@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 import { useStore } from "zustand";
 import { removeAllCopies } from "../copy-removal";
 import {
@@ -42,8 +42,12 @@ export function useCacheUsage(): CacheUsage {
   };
 }
 
-/** Returns a function that removes every saved copy, and rejects when storage does. */
+/**
+ * Returns a function that removes every saved copy, and rejects when storage does. The directory
+ * and the pinned histories are downloaded again once the calling screen closes.
+ */
 export function useClearCache(): () => Promise<void> {
   const client = useDataClient();
+  useEffect(() => () => void client.synchronizer.checkForUpdates(), [client]);
   return useCallback(() => removeAllCopies(client), [client]);
 }

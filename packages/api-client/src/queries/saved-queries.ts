@@ -1,5 +1,4 @@
 import type { QueryClient, UseQueryOptions } from "@tanstack/react-query";
-import pLimit from "p-limit";
 import type { ApiRequester } from "../http/api-requester";
 import type { CopyPersister } from "./copy-persister";
 import { latestSyncQuery } from "./definitions";
@@ -12,7 +11,6 @@ import {
 } from "./saved-query";
 
 const DEFAULT_MAX_AGE_MS = 6 * 60 * 60 * 1000;
-const CONCURRENT_REFRESH_COUNT = 6;
 
 export interface SavedQueriesOptions {
   queryClient: QueryClient;
@@ -24,9 +22,6 @@ export interface SavedQueriesOptions {
 
 /** The path of every read: the saved copy first, then the API when the copy is missing or stale. */
 export class SavedQueries {
-  private readonly refreshQueue = pLimit(CONCURRENT_REFRESH_COUNT);
-  private refreshFailureCount = 0;
-
   constructor(private readonly options: SavedQueriesOptions) {}
 
   getQueryOptions<Data>(query: SavedQuery<Data>): UseQueryOptions<QueryEntry<Data>> {
@@ -92,29 +87,9 @@ export class SavedQueries {
       if (!restored) queryClient.setQueryData(getQueryKey(query.key), { kind: "unsaved" });
       else if (!this.isStale(restored, query.maxAgeMs)) return restored;
     }
-    const isSavedHistory = query.athleteId !== undefined && this.getCopy(query) !== undefined;
-    const entry = await (isSavedHistory ? this.queueRefresh(query) : this.requestEntry(query));
+    const entry = await this.requestEntry(query);
     if (entry.kind === "found") void persister.saveCopy(query, entry);
     return entry;
-  }
-
-  /**
-   * Home refreshes up to 50 histories, which would all time out together on a slow connection. A
-   * failure rejects the queued refreshes too, so that their timeouts do not add up.
-   */
-  private queueRefresh<Data>(query: SavedQuery<Data>): Promise<QueryEntry<Data>> {
-    const initialFailureCount = this.refreshFailureCount;
-    return this.refreshQueue(async () => {
-      if (this.refreshFailureCount > initialFailureCount) {
-        throw new Error(`Refresh of "${query.key}" was skipped after another one failed`);
-      }
-      try {
-        return await this.requestEntry(query);
-      } catch (error) {
-        this.refreshFailureCount += 1;
-        throw error;
-      }
-    });
   }
 
   private isStale(entry: QueryEntry<unknown> | undefined, maxAgeMs = DEFAULT_MAX_AGE_MS): boolean {
