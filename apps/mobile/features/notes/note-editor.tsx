@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDisplayName } from "@/lib/athletes/use-display-name";
 import {
+  getNoteLengthLimit,
   MAX_NOTE_LENGTH,
   useNote,
   useRecordActions,
@@ -49,8 +50,7 @@ export function NoteEditor({ athlete }: { athlete: NamedAthlete }): ReactNode {
         placeholder={t("placeholder")}
         value={text}
         onChangeText={handleChangeText}
-        // A restore can join two notes into a longer one, which must not be truncated.
-        maxLength={Math.max(MAX_NOTE_LENGTH, text.length)}
+        maxLength={getNoteLengthLimit(text)}
       />
       {text.length >= LENGTH_WARNING_THRESHOLD && (
         <Text variant="caption" muted numeric textAlign="right">

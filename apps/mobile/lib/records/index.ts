@@ -1,6 +1,7 @@
 export type { NamedAthlete, RecordActions } from "./record-actions";
 export * from "./record-hooks";
 export {
+  getNoteLengthLimit,
   LANGUAGE_CHOICES,
   MAX_FOLLOW_COUNT,
   MAX_GROUP_OPPONENT_COUNT,

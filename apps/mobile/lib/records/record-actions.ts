@@ -1,8 +1,8 @@
 import { addFollow, isFollowed, removeFollow, replaceNote } from "./record-changes";
 import type { RecordChange, RecordStore } from "./record-store";
 import {
+  getNoteLengthLimit,
   MAX_GROUP_OPPONENT_COUNT,
-  MAX_NOTE_LENGTH,
   type GroupSheet,
   type Prefs,
   type UserRecords,
@@ -41,8 +41,7 @@ export function createRecordActions(store: RecordStore, now: () => number): Reco
 
     saveNote: ({ id, name }, typedText) => {
       const savedText = getRecords().notes.find((note) => note.athleteId === id)?.text ?? "";
-      // Editing a note that a restore made longer than the limit must not truncate it.
-      const text = typedText.slice(0, Math.max(MAX_NOTE_LENGTH, savedText.length));
+      const text = typedText.slice(0, getNoteLengthLimit(savedText));
       if (text === savedText) return;
       const note = { athleteId: id, name, text, updatedAt: getTimestamp() };
       applyChange((records) => replaceNote(records, note));

@@ -37,6 +37,14 @@ test("reads every record of format version 1", async () => {
   });
 });
 
+test("keystrokes that arrive together share one read of storage", async () => {
+  const app = await startApp();
+  const multiGet = vi.spyOn(app.storage, "multiGet");
+  for (const text of ["C", "Ca", "Can"]) app.saveNote(ana, text);
+  await vi.waitFor(() => expect(app.storage.values.get("user:note:4471")).toContain('"Can"'));
+  expect(multiGet).toHaveBeenCalledOnce();
+});
+
 test("every kind of record survives a restart", async () => {
   const app = await startApp();
   app.followAthlete(ana);

@@ -58,7 +58,10 @@ export function createRecordStore(storage: KeyValueStorage): RecordStore {
       applyChange: (change) => {
         pendingChanges.push(change);
         showRecords(change(get().records));
-        return get().syncWithStorage();
+        return runExclusive(async () => {
+          // While the user types faster than storage writes, one write carries several changes.
+          if (pendingChanges.includes(change)) await writePendingChanges();
+        });
       },
     };
   });

@@ -84,3 +84,8 @@ export function listPinnedAthleteIds({ me, groupSheet, follows }: UserRecords): 
   const followedIds = follows.map((follow) => follow.athleteId);
   return [...(me ? [me.athleteId] : []), ...groupSheet.opponentIds, ...followedIds];
 }
+
+/** A restore can join two notes into a longer `savedText`, which an edit must not truncate. */
+export function getNoteLengthLimit(savedText: string): number {
+  return Math.max(MAX_NOTE_LENGTH, savedText.length);
+}
