@@ -138,6 +138,11 @@ test("a seventh athlete is refused with a toast", async ({ page, backend }) => {
   await expect(page.getByRole("checkbox", { name: athlete.name })).not.toBeChecked();
 });
 
+test("athletes who never met get a sentence instead of a table of meetings", async ({ page }) => {
+  await page.goto(`/compare?athletes=${athlete.id},${NAMED_ATHLETES.noMatches.id}`);
+  await expect(page.getByText("None of these athletes have met in official play.")).toBeVisible();
+});
+
 test("a link with an unknown athlete still compares the others", async ({ page }) => {
   await page.goto(`/compare?athletes=${athlete.id},999999,${opponent.id}`);
   await expect(page.getByRole("link", { name: "Athlete 999999" })).toContainText("Not available");

@@ -38,6 +38,19 @@ export function TableRow({ header, children }: TableRowProps): ReactNode {
   );
 }
 
+/** Puts each word on its own line, so that a long one is truncated instead of split. */
+function ColumnName({ name }: { name: string }): ReactNode {
+  return (
+    <View width="100%">
+      {name.split(" ").map((word, index) => (
+        <Text key={index} variant="caption" strong textAlign="center" numberOfLines={1}>
+          {word}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 interface ComparisonTableProps {
   label: string;
   columns: readonly ComparedAthlete[];
@@ -59,9 +72,7 @@ export function ComparisonTable({ label, columns, children }: ComparisonTablePro
             paddingHorizontal="$1"
           >
             <OrdinalBadge column={column} />
-            <Text variant="caption" strong textAlign="center" maxWidth="100%">
-              {formatName(column.athlete.name)}
-            </Text>
+            <ColumnName name={formatName(column.athlete.name)} />
           </TableCell>
         ))}
       </TableRow>

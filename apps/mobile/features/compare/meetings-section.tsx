@@ -52,6 +52,20 @@ interface MeetingsSectionProps {
 
 export function MeetingsSection({ columns, rows }: MeetingsSectionProps): ReactNode {
   const { t } = useTranslation("compare", { keyPrefix: "meetings" });
+  const haveNeverMet = rows.every((row, rowIndex) =>
+    row.every(
+      (meetings, columnIndex) => columnIndex === rowIndex || meetings?.matches.length === 0,
+    ),
+  );
+  if (haveNeverMet) {
+    return (
+      <Section title={t("title")}>
+        <Text variant="small" muted>
+          {t("none")}
+        </Text>
+      </Section>
+    );
+  }
   return (
     <Section title={t("title")}>
       <ComparisonTable label={t("title")} columns={columns}>

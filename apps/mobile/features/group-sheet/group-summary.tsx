@@ -100,7 +100,7 @@ export function GroupSummary({ me, opponents, onSelect }: GroupSummaryProps): Re
   return (
     <TableCard role="group" aria-label={t("label")} gap={0} paddingVertical={0}>
       <RouteLink href={getAthleteHref(me.id)}>
-        <Touchable flexDirection="row" alignItems="center" gap="$3">
+        <Touchable flexDirection="row" alignItems="center" gap="$3" paddingVertical={10}>
           <Text variant="heading" color="$onTable" flex={1}>
             {shortenPersonName(me.name)}
           </Text>

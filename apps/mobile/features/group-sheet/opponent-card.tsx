@@ -16,7 +16,7 @@ import { MeetingRows } from "./meeting-rows";
 
 function Affiliation({ athlete: { state, club } }: { athlete: AthleteRow }): ReactNode {
   const text = (
-    <Text variant="caption" color={club ? "$accent" : "$muted"} textAlign="right">
+    <Text variant="caption" color={club ? "$accent" : "$muted"} textAlign="right" numberOfLines={2}>
       {joinDetails(state, club?.name)}
     </Text>
   );

@@ -9,18 +9,40 @@ import { formatRecord } from "@/lib/language/formatters";
 import type { NamedAthlete } from "@/lib/records";
 import { getAthleteHref } from "@/lib/routing/hrefs";
 
+/** About two lines of half a phone's width. */
+const LONG_NAME_LENGTH = 32;
+
 export interface ScoreboardSide extends NamedAthlete {
   /** Undefined when the athlete is known only from the other one's history. */
   row: AthleteRow | undefined;
 }
 
-function SideLink({ side }: { side: ScoreboardSide }): ReactNode {
+function SideLink({
+  side,
+  hasLongNames,
+}: {
+  side: ScoreboardSide;
+  hasLongNames: boolean;
+}): ReactNode {
   const name = useDisplayName(side);
   const { row } = side;
   return (
     <RouteLink href={getAthleteHref(side.id)}>
-      <Touchable flex={1} alignItems="center" justifyContent="space-between" gap="$1" padding="$3">
-        <Text strong color="$onTable" textAlign="center" maxWidth="100%">
+      <Touchable
+        flex={1}
+        alignItems="center"
+        justifyContent="space-between"
+        gap="$1"
+        paddingVertical="$3"
+        paddingHorizontal="$1"
+      >
+        <Text
+          variant={hasLongNames ? "small" : "body"}
+          strong
+          color="$onTable"
+          textAlign="center"
+          maxWidth="100%"
+        >
           {name}
         </Text>
         {row && (
@@ -47,6 +69,9 @@ interface ScoreboardProps {
 
 export function Scoreboard({ athlete, opponent, record }: ScoreboardProps): ReactNode {
   const { t } = useTranslation("headToHead");
+  const hasLongNames = [athlete, opponent].some(
+    ({ name }) => (name?.length ?? 0) > LONG_NAME_LENGTH,
+  );
   return (
     <TableCard padding={0} gap={0}>
       <View alignItems="center" padding="$3">
@@ -59,9 +84,9 @@ export function Scoreboard({ athlete, opponent, record }: ScoreboardProps): Reac
       </View>
       <Divider backgroundColor="$tableLine" />
       <XStack>
-        <SideLink side={athlete} />
+        <SideLink side={athlete} hasLongNames={hasLongNames} />
         <View width={1} backgroundColor="$tableLine" />
-        <SideLink side={opponent} />
+        <SideLink side={opponent} hasLongNames={hasLongNames} />
       </XStack>
     </TableCard>
   );

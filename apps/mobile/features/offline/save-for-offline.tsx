@@ -66,6 +66,7 @@ export function SaveForOffline({ athleteIds }: { athleteIds: readonly string[] }
     <Touchable
       flexDirection="row"
       alignItems="center"
+      justifyContent="flex-start"
       gap="$2"
       flexShrink={1}
       paddingHorizontal="$1"

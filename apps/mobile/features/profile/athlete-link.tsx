@@ -16,7 +16,7 @@ export function AthleteLink({ athlete }: { athlete: Pick<AthleteRow, "id" | "nam
         gap="$2"
       >
         <Avatar name={athlete.name} size={32} />
-        <Text strong flexShrink={1}>
+        <Text strong flexShrink={1} numberOfLines={2}>
           {athlete.name}
         </Text>
       </Touchable>

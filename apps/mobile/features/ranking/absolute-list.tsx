@@ -4,6 +4,7 @@ import { PositionBadge, Text } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AthleteListRow } from "@/components/athlete-list-row";
+import { useFormatters } from "@/lib/language/use-formatters";
 import { AthletePageList } from "./athlete-page-list";
 import { ListHeader } from "./list-header";
 
@@ -16,6 +17,7 @@ interface AbsoluteListProps {
 /** One division of the federation's Ranking Absoluto. */
 export function AbsoluteList({ filter, controls, emptyState }: AbsoluteListProps): ReactNode {
   const { t } = useTranslation("ranking");
+  const { formatInteger } = useFormatters();
   const pages = useAbsoluteStandings(filter);
   const { division, state } = filter;
   return (
@@ -26,7 +28,7 @@ export function AbsoluteList({ filter, controls, emptyState }: AbsoluteListProps
           athlete={athlete}
           leading={<PositionBadge position={athlete.position} />}
           detail={state && t("nationalPosition", { position: athlete.publishedPosition })}
-          figure={athlete.points}
+          figure={formatInteger(athlete.points)}
           caption={
             <Text variant="caption" muted>
               {t("absolute.points")}

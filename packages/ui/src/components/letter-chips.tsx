@@ -17,7 +17,12 @@ export function LetterChips<Letter extends string>({
   const columnCount = isWide ? letters.length : Math.min(letters.length, 8);
   return (
     // Eight targets of 44 points fit 360 only by reaching into the page gutter.
-    <XStack role="radiogroup" aria-label={label} flexWrap="wrap" marginHorizontal={-12}>
+    <XStack
+      role="radiogroup"
+      aria-label={label}
+      flexWrap="wrap"
+      marginHorizontal={isWide ? -4 : -12}
+    >
       {letters.map((letter) => (
         <Touchable
           key={letter}
