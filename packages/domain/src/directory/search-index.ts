@@ -37,6 +37,8 @@ export class SearchIndex {
   /** Each value is the roster of one club, so that a club's name is indexed once. */
   private readonly clubNames = new WordIndex<number[]>();
   private readonly rostersByClub = new Map<Club, number[]>();
+  /** One for each term of the longest query so far. */
+  private readonly scoreArrays: Uint8Array[] = [];
 
   /** Appends `athlete`, whose index is the number of athletes added before. */
   addAthlete({ federationId, name, club }: AthleteRow): void {
@@ -46,11 +48,18 @@ export class SearchIndex {
     if (club) (this.rostersByClub.get(club) ?? this.addClub(club)).push(index);
   }
 
-  matchTerm(term: string): TermMatches {
-    const athleteCount = this.federationNumbers.length;
+  /** The result is valid until the next call, which reuses its `scores`: one byte for each athlete. */
+  matchTerms(terms: readonly string[]): TermMatches[] {
+    return terms.map((term, index) => {
+      const scores = (this.scoreArrays[index] ??= new Uint8Array(this.federationNumbers.length));
+      return this.matchTerm(term, scores.fill(NO_MATCH));
+    });
+  }
+
+  private matchTerm(term: string, scores: Uint8Array): TermMatches {
     const matches: TermMatches = {
-      athleteIndexes: new Bitset(athleteCount),
-      scores: new Uint8Array(athleteCount),
+      athleteIndexes: new Bitset(scores.length),
+      scores,
       maxScore: NO_MATCH,
       matchCount: 0,
     };

@@ -34,8 +34,8 @@ function findByText(
   filter: AthleteFilter,
   maxCount: number,
 ): AthleteRow[] {
-  const terms = parseSearchTerms(text)
-    .map((term) => directory.searchIndex.matchTerm(term))
+  const terms = directory.searchIndex
+    .matchTerms(parseSearchTerms(text))
     .sort((left, right) => left.matchCount - right.matchCount);
   const candidates = terms[0]?.athleteIndexes;
   if (!candidates) return [];
