@@ -15,6 +15,12 @@ import { serializeJson } from "../http/send-json";
 import type { Dataset } from "./dataset";
 import { loadAthletes } from "./load-athletes";
 
+interface PublishedData {
+  payload: DirectoryPayload;
+  competitions: Competition[];
+  hiddenAthletes: { athlete_id: number; name: string | null }[];
+}
+
 function loadClubs(database: Database): Promise<Club[]> {
   return database
     .selectFrom("clubs")
@@ -48,8 +54,8 @@ function createDirectoryEncoder(payload: DirectoryPayload): Dataset["getDirector
   return (encoding) => (bodies[encoding] ??= encodeSharedBody(serializeJson(payload), encoding));
 }
 
-/** Loads the current data version from one database snapshot. */
-export async function loadDataset(database: Database): Promise<Dataset> {
+/** Returns the athletes already encoded, so that their rows are freed before they are indexed. */
+async function loadPublishedData(database: Database): Promise<PublishedData> {
   const { competitions, hiddenAthletes, ...source } = await database
     .transaction()
     .setIsolationLevel("repeatable read")
@@ -72,7 +78,12 @@ export async function loadDataset(database: Database): Promise<Dataset> {
           .execute(),
       };
     });
-  const payload = encodeDirectory(source);
+  return { payload: encodeDirectory(source), competitions, hiddenAthletes };
+}
+
+/** Loads the current data version from one database snapshot. */
+export async function loadDataset(database: Database): Promise<Dataset> {
+  const { payload, competitions, hiddenAthletes } = await loadPublishedData(database);
   return {
     database,
     directory: await buildDirectory(payload, setImmediate),
