@@ -18,10 +18,19 @@ test("a page has the bytes that JSON.stringify gives", async () => {
   );
 });
 
+test("a search result has the bytes that JSON.stringify gives, for uncached rows too", async () => {
+  await fc.assert(
+    fc.asyncProperty(recordsArbitrary, async (records) => {
+      const result = { athletes: [...(await createDirectory(records)).athletes], truncated: true };
+      expect(serializeSearchResult(result).toString()).toBe(JSON.stringify(result));
+    }),
+  );
+});
+
 test.each(['Zé "Bola"', "A\\B", "Line\n", "D’Ávila", "山田 🏓", "\ud800"])(
-  "escapes and encodes %j in every text field",
+  "escapes and encodes %j in every text field of an uncached row",
   async (text) => {
-    const { athletes } = await createDirectory([{ name: text, clubId: text }], {
+    const { athletes } = await createDirectory([{ name: text, clubId: text, active: false }], {
       clubs: [{ id: text, name: text, city: text, state: null }],
     });
     const result = { athletes: [...athletes], truncated: false };
