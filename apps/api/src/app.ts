@@ -72,10 +72,6 @@ export function createRequestHandler(
   if (rateLimitPerMinute > 0) app.use(limitRate({ rateLimitPerMinute, trustedProxies, clock }));
   app.use(rejectWrites);
   app.use("/api/*", limitUnsentBytes("/api/directory"), serveCachedResponses(store));
-  app.use((context, next) => {
-    context.set("store", store);
-    return next();
-  });
 
   app.route("/api", routes);
   app.get("/api/openapi.json", (context) => sendJson(context, openApiDocument));
@@ -84,5 +80,8 @@ export function createRequestHandler(
 
   app.notFound(sendNotFound);
   app.onError(sendError);
-  return getRequestListener(app.fetch, { errorHandler: sendAdapterError });
+  return getRequestListener(
+    (request, { incoming, outgoing }) => app.fetch(request, { incoming, outgoing, store }),
+    { errorHandler: sendAdapterError },
+  );
 }

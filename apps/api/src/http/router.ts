@@ -5,8 +5,7 @@ import type { DatasetStore } from "../data/dataset-store";
 import { ApiError, ERROR_CODES, type ErrorBody, type ErrorStatus } from "./api-error";
 
 export interface ApiEnv {
-  Bindings: HttpBindings;
-  Variables: { store: DatasetStore };
+  Bindings: HttpBindings & { store: DatasetStore };
 }
 
 interface ResponseDescription<Body> {

@@ -32,7 +32,7 @@ export function sendCachedContent<Body>(
   createContent: (dataset: Dataset) => Buffer | Promise<Buffer>,
 ): Promise<JsonResponse<Body>> {
   const encoding = negotiateEncoding(context);
-  return context.get("store").readDataset(async (dataset) => {
+  return context.env.store.readDataset(async (dataset) => {
     const body = encodeBody(await createContent(dataset), encoding);
     dataset.responseCache.set(createCacheKey(context.req.url, encoding), body);
     return sendEncodedJson(context, body);

@@ -14,8 +14,6 @@ const directoryRoute = createRoute({
 
 export const directoryRoutes = createRouter().openapi(directoryRoute, async (context) => {
   const encoding = negotiateEncoding(context);
-  const body = await context
-    .get("store")
-    .readDataset((dataset) => dataset.getDirectoryBody(encoding));
+  const body = await context.env.store.readDataset((dataset) => dataset.getDirectoryBody(encoding));
   return sendEncodedJson<DirectoryPayload>(context, body);
 });

@@ -11,7 +11,7 @@ const healthRoute = createRoute({
 });
 
 export const healthRoutes = createRouter().openapi(healthRoute, (context) => {
-  context.get("store").assertHealthy();
+  context.env.store.assertHealthy();
   // `context.json` would build a Headers object; see send-body.ts.
   const headers = { "cache-control": "no-store", "content-type": "application/json" };
   return new Response('{"status":"ok"}', { headers }) as JsonResponse<{ status: "ok" }>;

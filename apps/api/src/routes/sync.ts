@@ -30,7 +30,7 @@ const encodeLatestSync = memoizeBySource((latestSync: LatestSync, encoding: Enco
 );
 
 export const syncRoutes = createRouter().openapi(latestSyncRoute, (context) => {
-  const latestSync = context.get("store").getLatestSync();
+  const latestSync = context.env.store.getLatestSync();
   if (!latestSync) return sendJson<LatestSync | null>(context, null);
   const body = encodeLatestSync(latestSync, negotiateEncoding(context));
   return sendEncodedJson<LatestSync | null>(context, body);
