@@ -55,9 +55,9 @@ async function publishAthleteData(context: PublishContext): Promise<ChangeCounts
 }
 
 async function publishMatchData(context: PublishContext): Promise<ChangeCounts> {
-  await createChangedMatches(context);
   await verifyStagedAthletes(context);
   await resolveCompetitionIds(context);
+  await createChangedMatches(context);
   const identifiedCount = await replaceOutdatedIds(context);
   await resolveMatchIds(context);
   await rejectRepeatedRows(context, "staged_matches", ["id"], "match");

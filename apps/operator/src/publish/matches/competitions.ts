@@ -50,8 +50,7 @@ export async function resolveCompetitionIds(context: PublishContext): Promise<vo
   await executeStatement(context, sql`analyze staged_matches (competition_id)`);
 }
 
-const CREATE_INCOMING_COMPETITIONS = sql`
-  create temporary table incoming_competitions on commit drop as
+const INCOMING_COMPETITIONS = sql`
   select competition_id as id, min(start_date) as start_date, max(end_date) as end_date,
     extract(year from min(start_date))::integer as season,
     (array_agg(competition_name order by last_row_order desc))[1] as name,
@@ -65,11 +64,10 @@ const CREATE_INCOMING_COMPETITIONS = sql`
 `;
 
 /** Runs before the matches are merged; `updateCompetitionDates` runs after. */
-export async function publishCompetitions(context: PublishContext): Promise<number> {
-  await executeStatement(context, CREATE_INCOMING_COMPETITIONS);
+export function publishCompetitions(context: PublishContext): Promise<number> {
   return mergeRows(context, {
     table: "competitions",
-    rows: sql`select * from incoming_competitions`,
+    rows: INCOMING_COMPETITIONS,
     keyColumns: ["id"],
     valueColumns: ["name", "level", "start_date", "end_date", "season"],
     onUpdate: {

@@ -8,10 +8,6 @@ import { selectRatedWeek } from "./rating-history";
 /** A profile may date a match by its event's first day, which can precede the first singles match. */
 const MAX_DATE_OFFSET_DAYS = sql.lit(3);
 
-const IS_DURING_COMPETITION = sql`
-  pending.date between start_date - ${MAX_DATE_OFFSET_DAYS} and end_date + ${MAX_DATE_OFFSET_DAYS}
-`;
-
 /** Replaces the pending rows of each profile that was read. A row seen before keeps its week. */
 function replacePendingRows(context: PublishContext): Sql {
   const key = sql`athlete_id, date, rating_before, rating_change`;
@@ -32,23 +28,18 @@ function replacePendingRows(context: PublishContext): Sql {
   `;
 }
 
-/**
- * The athletes whose pending rows may fit now: their profile was read, one of their matches changed,
- * or a row is from the days of a competition that was read again.
- */
+/** The athletes whose pending rows may fit now: this run read their profile or one of their events. */
 const CREATE_DUE_ATHLETES = sql`
   analyze pending_profile_matches;
 
   create temporary table due_athletes on commit drop as
-  select athlete_id as id from profile_reads
-  union select id from affected_athletes
-    where id in (select athlete_id from pending_profile_matches)
-  union select athlete_id
-    from competitions
-    join matches on competition_id = competitions.id
-    cross join unnest(array[athlete_a_id, athlete_b_id]) as athlete_id
-    join pending_profile_matches as pending using (athlete_id)
-    where competitions.id in (select id from incoming_competitions) and ${IS_DURING_COMPETITION};
+  select athlete_id as id from pending_profile_matches
+  intersect (
+    select athlete_id from profile_reads
+    union select id from affected_athletes
+    union select unnest(array[athlete_a_id, athlete_b_id]) from matches
+      where competition_id in (select competition_id from staged_matches)
+  );
 
   analyze due_athletes;
 `;
@@ -75,7 +66,9 @@ function selectCandidates(side: SideColumns): Sql {
     join matches as stored on ${sql.id("stored", side.athleteId)} = pending.athlete_id
       and ${getCardSets("stored")} = ${getCardSets("pending")}
     join competitions on competitions.id = stored.competition_id
-    where pending.athlete_id in (select id from due_athletes) and ${IS_DURING_COMPETITION}
+    where pending.athlete_id in (select id from due_athletes)
+      and pending.date between start_date - ${MAX_DATE_OFFSET_DAYS}
+        and end_date + ${MAX_DATE_OFFSET_DAYS}
       and (stored.walkover or array[stored.sets_a, stored.sets_b] = case when ${isMirrored}
         then array[pending.sets_b, pending.sets_a] else array[pending.sets_a, pending.sets_b] end)
       and (rating_change = 0 or winner_side is null
