@@ -14,10 +14,10 @@ const numberList = (
   />
 );
 
-test("the first task renders only one batch of rows", () => {
+test("the first task renders only one row", () => {
   render(numberList);
   act(() => jest.runOnlyPendingTimers());
-  expect(screen.getAllByText(/Row/)).toHaveLength(2);
+  expect(screen.getAllByText(/Row/)).toHaveLength(1);
 });
 
 test("the footer appears only after the last row", async () => {

@@ -2,6 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useEffect, useState, type ReactNode, type Ref } from "react";
 
 const BATCH_SIZE = 2;
+/** The first batch shares its task with the list's initial layout passes. */
+const FIRST_BATCH_SIZE = 1;
 /** This many rows fill a screen, so FlashList does not render the ones after them. */
 const MAX_BATCHED_COUNT = 30;
 
@@ -27,10 +29,11 @@ export function BatchedList<Item>({
   const [rowProps, setRowProps] = useState<RowProps<Item>>({ data: undefined, renderItem });
   const listedCount = rowProps.data?.length ?? 0;
   const batchedCount = Math.min(data?.length ?? 0, MAX_BATCHED_COUNT);
+  const nextCount = listedCount === 0 ? FIRST_BATCH_SIZE : listedCount + BATCH_SIZE;
   const isEmpty = listedCount === 0 && batchedCount === 0;
   // `initialScrollIndex` applies only to the first layout, which therefore needs every row.
-  const isLastBatch = Boolean(props.initialScrollIndex) || listedCount + BATCH_SIZE >= batchedCount;
-  const rowLimit = isLastBatch ? undefined : listedCount + BATCH_SIZE;
+  const isLastBatch = Boolean(props.initialScrollIndex) || nextCount >= batchedCount;
+  const rowLimit = isLastBatch ? undefined : nextCount;
 
   useEffect(() => {
     if (isEmpty) return undefined;
