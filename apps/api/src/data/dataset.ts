@@ -4,6 +4,7 @@ import { sql, type Expression } from "kysely";
 import { ApiError } from "../http/api-error";
 import type { EncodedBody, Encoding } from "../http/encoded-body";
 import type { ResponseCache } from "../http/response-cache";
+import type { RowJsonCache } from "../http/search-json";
 
 /** What the server holds in memory for one data version. */
 export interface Dataset {
@@ -17,6 +18,7 @@ export interface Dataset {
   competitions: readonly Competition[];
   competitionsById: ReadonlyMap<string, Competition>;
   responseCache: ResponseCache;
+  rowJsonCache: RowJsonCache;
   /** Returns the serialized DirectoryPayload, compressed at most once for each `encoding`. */
   getDirectoryBody: (encoding: Encoding) => Promise<EncodedBody>;
 }

@@ -92,6 +92,7 @@ export async function loadDataset(database: Database): Promise<Dataset> {
     competitions,
     competitionsById: new Map(competitions.map((competition) => [competition.id, competition])),
     responseCache: createResponseCache(),
+    rowJsonCache: new Map(),
     getDirectoryBody: createDirectoryEncoder(payload),
   };
 }

@@ -96,8 +96,9 @@ export class PollingStore implements DatasetStore {
     let dataset = this.state?.dataset;
     let status = await loadSyncStatus(this.database);
     while (dataset?.directory.dataVersion !== status.dataVersion) {
-      // Memory peaks while two datasets exist, so the outdated one releases its cache first.
+      // Memory peaks while two datasets exist, so the outdated one releases its caches first.
       dataset?.responseCache.clear();
+      dataset?.rowJsonCache.clear();
       dataset = await loadDataset(this.database);
       const { dataVersion, athletes } = dataset.directory;
       this.logger.info({ dataVersion, athleteCount: athletes.length }, "dataset loaded");

@@ -1,9 +1,8 @@
 import { createRoute } from "@hono/zod-openapi";
-import { findStandings, type AthletePage } from "@set-a-set/domain";
+import { listStandings } from "@set-a-set/domain";
 import { z } from "zod";
-import { serializeStandings } from "../http/list-json";
 import { createRouter, describeResponses } from "../http/router";
-import { sendCachedContent } from "../http/send-json";
+import { sendCachedJson } from "../http/send-json";
 import { standingsSchema } from "../schemas/athletes";
 import { standingsParameters } from "../schemas/parameters";
 
@@ -16,7 +15,5 @@ export const rankingRoute = createRoute({
 });
 
 export const rankingRoutes = createRouter().openapi(rankingRoute, (context) =>
-  sendCachedContent<AthletePage>(context, ({ directory }) =>
-    serializeStandings(findStandings(directory, context.req.valid("query"))),
-  ),
+  sendCachedJson(context, ({ directory }) => listStandings(directory, context.req.valid("query"))),
 );

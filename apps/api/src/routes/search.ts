@@ -1,8 +1,8 @@
 import { createRoute } from "@hono/zod-openapi";
 import { MAX_SEARCH_RESULTS, searchAthletes, type SearchResult } from "@set-a-set/domain";
 import { z } from "zod";
-import { serializeSearchResult } from "../http/list-json";
 import { createRouter, describeResponses } from "../http/router";
+import { serializeSearchResult } from "../http/search-json";
 import { sendCachedContent } from "../http/send-json";
 import { athleteRowSchema } from "../schemas/athletes";
 import {
@@ -36,7 +36,7 @@ export const searchRoute = createRoute({
 });
 
 export const searchRoutes = createRouter().openapi(searchRoute, (context) =>
-  sendCachedContent<SearchResult>(context, ({ directory }) =>
-    serializeSearchResult(searchAthletes(directory, context.req.valid("query"))),
+  sendCachedContent<SearchResult>(context, ({ directory, rowJsonCache }) =>
+    serializeSearchResult(searchAthletes(directory, context.req.valid("query")), rowJsonCache),
   ),
 );

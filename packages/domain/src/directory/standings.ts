@@ -13,26 +13,19 @@ export interface PageQuery {
 /** A division when `category` is set, else the national ranking. */
 export interface StandingsQuery extends RankedListFilter, PageQuery {}
 
-interface Position {
+export interface StandingRow extends AthleteRow {
   /** Rank within the filtered list. */
   position: number;
   /** Positions gained since last week; null for an athlete who is new to the list. */
   positionChange: number | null;
 }
 
-export interface Standing extends Position {
-  athlete: AthleteRow;
-}
-
-export interface StandingRow extends Position, AthleteRow {}
-
 export interface AthletePage<Row = StandingRow> {
   total: number;
   athletes: Row[];
 }
 
-/** Returns one page whose items refer to the directory's rows, without copying them. */
-export function findStandings(directory: Directory, query: StandingsQuery): AthletePage<Standing> {
+export function listStandings(directory: Directory, query: StandingsQuery): AthletePage {
   const { offset = 0, limit = PAGE_SIZE } = query;
   const { athletes, positions, getPreviousPosition } = directory.rankedLists.getList(query);
   return {
@@ -41,19 +34,7 @@ export function findStandings(directory: Directory, query: StandingsQuery): Athl
       const position = readCell(positions, offset + index);
       const previousPosition = getPreviousPosition(athlete);
       const positionChange = previousPosition === undefined ? null : previousPosition - position;
-      return { position, positionChange, athlete };
+      return { position, positionChange, ...athlete };
     }),
-  };
-}
-
-export function listStandings(directory: Directory, query: StandingsQuery): AthletePage {
-  const { total, athletes: standings } = findStandings(directory, query);
-  return {
-    total,
-    athletes: standings.map(({ position, positionChange, athlete }) => ({
-      position,
-      positionChange,
-      ...athlete,
-    })),
   };
 }
