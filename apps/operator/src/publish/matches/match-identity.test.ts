@@ -116,6 +116,14 @@ describe("an event that is read again", () => {
     ]);
   });
 
+  test("keeps a match with a new key once when a file also gave it", async () => {
+    const date = "2025-03-07";
+    await importFromFile([createMatch({ id: undefined, eventCategory: "SUB-15", date })]);
+    await importFromSite([...athletes, groupCard, createCard(2, { date })]);
+    await importFromSite([...athletes, groupCard, createCard(3, { date })]);
+    expect(await selectIds()).toEqual(["1", "3"]);
+  });
+
   test.each([
     ["is invalid", createCard(2, { date: "2099-01-01" })],
     [

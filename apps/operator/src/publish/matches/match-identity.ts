@@ -63,6 +63,7 @@ const CREATE_REPLACEMENT_TABLES = sql`
   analyze new_matches;
 `;
 
+/** A derived id goes before a withdrawn one, whose match is then deleted instead of left as a duplicate. */
 const REPLACE_OUTDATED_IDS = sql`
   update matches set id = replacement.new_id
   from (
@@ -71,6 +72,7 @@ const REPLACE_OUTDATED_IDS = sql`
     where stored.competition_id in (
       staged.competition_id, ${deriveCompetitionId(sql`staged.competition_name`, sql`staged.date`)}
     )
+    order by staged.id, starts_with(stored.id, ${DERIVED_ID_PREFIX}) desc, stored.id
   ) as replacement
   where matches.id = replacement.old_id
 `;
