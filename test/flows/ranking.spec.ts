@@ -112,7 +112,10 @@ test("the Ranking Absoluto that was chosen opens again from its link", async ({
   await expect(page.getByRole("heading", { name: "Ranking Absoluto B" })).toBeVisible();
   await expect
     .poll(async () => (await listLinks(page, "/athletes/"))[0])
-    .toEqual({ id: athletes[0].id, text: expect.stringContaining(`${athletes[0].points} points`) });
+    .toEqual({
+      id: athletes[0].id,
+      text: expect.stringContaining(`${athletes[0].points.toLocaleString("en")} points`),
+    });
 });
 
 test("a list under a profile renders no further rows, and comes back where it was", async ({
