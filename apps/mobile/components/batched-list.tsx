@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useState, type ReactNode, type Ref } from "react";
+import { useDeferredValue, useEffect, useState, type ReactNode, type Ref } from "react";
 
 const BATCH_SIZE = 2;
 /** The first batch shares its task with the list's initial layout passes. */
@@ -29,7 +29,9 @@ export function BatchedList<Item>({
   const [rowProps, setRowProps] = useState<RowProps<Item>>({ data: undefined, renderItem });
   const listedCount = rowProps.data?.length ?? 0;
   const batchedCount = Math.min(data?.length ?? 0, MAX_BATCHED_COUNT);
-  const nextCount = listedCount === 0 ? FIRST_BATCH_SIZE : listedCount + BATCH_SIZE;
+  // Each batch restarts the screen's background renders, so the next one waits for them.
+  const settledCount = useDeferredValue(listedCount);
+  const nextCount = settledCount === 0 ? FIRST_BATCH_SIZE : settledCount + BATCH_SIZE;
   const isEmpty = listedCount === 0 && batchedCount === 0;
   // `initialScrollIndex` applies only to the first layout, which therefore needs every row.
   const isLastBatch = Boolean(props.initialScrollIndex) || nextCount >= batchedCount;
