@@ -17,6 +17,7 @@ export * from "./components/progress-bar";
 export * from "./components/segmented-tabs";
 export * from "./components/sheet";
 export * from "./components/skeleton";
+export * from "./components/stacked-words";
 export * from "./components/text";
 export * from "./components/toast";
 export * from "./components/touchable";

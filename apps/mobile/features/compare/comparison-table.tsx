@@ -1,5 +1,5 @@
 import { shortenPersonName } from "@set-a-set/domain";
-import { getInitials, RowsCard, Text, View, XStack, type ViewProps } from "@set-a-set/ui";
+import { getInitials, RowsCard, StackedWords, View, XStack, type ViewProps } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { OrdinalBadge } from "./ordinal-badge";
 import type { ComparedAthlete } from "./use-compared-athletes";
@@ -38,19 +38,6 @@ export function TableRow({ header, children }: TableRowProps): ReactNode {
   );
 }
 
-/** Puts each word on its own line, so that a long one is truncated instead of split. */
-function ColumnName({ name }: { name: string }): ReactNode {
-  return (
-    <View width="100%">
-      {name.split(" ").map((word, index) => (
-        <Text key={index} variant="caption" strong textAlign="center" numberOfLines={1}>
-          {word}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 interface ComparisonTableProps {
   label: string;
   columns: readonly ComparedAthlete[];
@@ -72,7 +59,9 @@ export function ComparisonTable({ label, columns, children }: ComparisonTablePro
             paddingHorizontal="$1"
           >
             <OrdinalBadge column={column} />
-            <ColumnName name={formatName(column.athlete.name)} />
+            <View width="100%">
+              <StackedWords text={formatName(column.athlete.name)} variant="caption" strong />
+            </View>
           </TableCell>
         ))}
       </TableRow>

@@ -1,5 +1,5 @@
 import { shortenPersonName, type CommonOpponent, type WinLossRecord } from "@set-a-set/domain";
-import { Disclosure, ListRow, Text, XStack, YStack } from "@set-a-set/ui";
+import { Disclosure, ListRow, StackedWords, Text, XStack, YStack } from "@set-a-set/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedRows } from "@/components/paged-rows";
@@ -22,13 +22,9 @@ interface ColumnLabels {
 function TotalColumn({ name, record }: { name: string; record: WinLossRecord }): ReactNode {
   return (
     <YStack width={COLUMN_WIDTH} gap="$0.5" alignSelf="flex-end">
-      {/* One word a line, reaching into the gaps, so that a long surname never breaks in two. */}
+      {/* Reaches into the gaps, so that a long surname fits. */}
       <YStack marginHorizontal={-5}>
-        {name.split(" ").map((word, index) => (
-          <Text key={index} variant="caption" muted textAlign="center" numberOfLines={1}>
-            {word}
-          </Text>
-        ))}
+        <StackedWords text={name} variant="caption" muted />
       </YStack>
       <RecordBadge record={record} paddingHorizontal={0} />
     </YStack>
